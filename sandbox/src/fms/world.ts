@@ -1,0 +1,58 @@
+// Every simulated site and connection, kept in one file so that a demo restart loses nothing.
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { isDeepStrictEqual } from "node:util";
+import { NO_FAULTS, type Faults } from "./faults";
+import { generateSite } from "./generate";
+import { dayAt, type Site, type SiteSpec } from "./site";
+
+export interface Connection {
+  id: string;
+  system: SiteSpec["system"];
+  faults: Faults;
+  calls: number;
+  sites: Site[];
+}
+
+export interface World {
+  connections: Connection[];
+  sites: Site[];
+  now(): Date;
+  today(site: Site): number;
+  /** Call after changing a site. */
+  save(site: Site): void;
+}
+
+export function openWorld(specs: SiteSpec[], now: () => Date, dataDir?: string): World {
+  const file = dataDir && join(dataDir, "fms.json");
+  const kept: Site[] = file && existsSync(file) ? JSON.parse(readFileSync(file, "utf8")) : [];
+  const sites = specs.map(
+    (spec) => kept.find((site) => isDeepStrictEqual(site.spec, spec)) ?? generateSite(spec, now()),
+  );
+
+  function persist() {
+    if (!file) return;
+    writeFileSync(`${file}.new`, JSON.stringify(sites));
+    renameSync(`${file}.new`, file);
+  }
+  if (dataDir) mkdirSync(dataDir, { recursive: true });
+  persist();
+
+  const systems = new Map(specs.map((spec) => [spec.connection, spec.system]));
+  return {
+    sites,
+    connections: [...systems].map(([id, system]) => ({
+      id,
+      system,
+      faults: { ...NO_FAULTS },
+      calls: 0,
+      sites: sites.filter((site) => site.spec.connection === id),
+    })),
+    now,
+    today: (site) => dayAt(site.spec, now()),
+    save(site) {
+      site.changedAt = now().toISOString();
+      persist();
+    },
+  };
+}
