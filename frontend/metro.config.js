@@ -1,0 +1,8 @@
+// Expo's bundler settings, plus the WebAssembly file that SQLite needs on the web.
+/* global __dirname */
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push("wasm");
+
+module.exports = config;

@@ -1,0 +1,26 @@
+// A native modal window, edge to edge, that measures its own safe area.
+import type { ReactNode } from "react";
+import { Modal } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+export interface LayerProps {
+  label: string;
+  /** Also called by Android's Back and the Escape key. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Layer({ label, onClose, children }: LayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <SafeAreaProvider>{children}</SafeAreaProvider>
+    </Modal>
+  );
+}

@@ -1,0 +1,29 @@
+// Rows and columns spaced on the theme's scale.
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { space } from "@/theme";
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+export function Column({ gap = "sm", grow, style, ...rest }: Props) {
+  return <View {...rest} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+}
+
+export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }) {
+  return <Column {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+/** The gap between the rows of a FlashList. */
+export function ListGap() {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" },
+  gap: { height: space.sm },
+});

@@ -1,0 +1,58 @@
+// The frame of every screen: a fixed header, a body that scrolls, and a footer within thumb reach,
+// all clear of the notch, the home bar and the keyboard.
+import type { ReactNode, Ref } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { size, space } from "@/theme";
+import { Ground } from "./ground";
+
+interface Props {
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** False for a body that scrolls by itself, such as a FlashList. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Screen({ header, footer, scroll = true, scrollRef, children, testID }: Props) {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  return (
+    <Ground>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill} testID={testID}>
+        <View style={[styles.fill, safe]}>
+          {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.scrolled]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.column, styles.fill]}>{children}</View>
+          )}
+          {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Ground>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    width: "100%",
+    maxWidth: size.column,
+    alignSelf: "center",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
+  header: { gap: 10, paddingTop: space.lg, paddingBottom: 10 },
+  scrolled: { flexGrow: 1, paddingBottom: space.xl },
+  footer: { paddingTop: space.sm, paddingBottom: space.lg },
+});

@@ -1,0 +1,3 @@
+// The look of the app: its tokens and the hooks that follow the chosen palette.
+export { ThemeProvider, themedStyles, usePalette, usePaletteChoice } from "./theme";
+export { fonts, radius, size, space, textStyles, type PaletteName, type Tone } from "./tokens";
