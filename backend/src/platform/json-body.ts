@@ -1,0 +1,45 @@
+// Reads a JSON body, refusing what PostgreSQL could not store or a recursive reader not survive.
+import type { FastifyRequest } from "fastify";
+import { refuse } from "./errors";
+
+const DEEPEST = 32;
+
+export const nulRefusal = (field: string) =>
+  refuse("malformed", { field, message: "Text can't contain a NUL character." });
+
+/** Half of an emoji, as cutting text to a length can leave, is not valid in `jsonb`. */
+const LONE_SURROGATE = /\p{Surrogate}/gu;
+
+function inspect(parent: Record<string, unknown>, path: string[], acceptsNul: boolean) {
+  if (path.length >= DEEPEST) {
+    const message = `The body is nested more than ${DEEPEST} levels deep.`;
+    throw refuse("malformed", { field: "body", message });
+  }
+  for (const key of Object.keys(parent)) {
+    const value = parent[key];
+    path.push(key);
+    if (key === "__proto__") {
+      throw refuse("malformed", { field: path.join("."), message: "That name is not allowed." });
+    } else if (typeof value === "string") {
+      if (!acceptsNul && value.includes("\0")) throw nulRefusal(path.join("."));
+      parent[key] = value.replace(LONE_SURROGATE, "\ufffd");
+    } else if (typeof value === "object" && value !== null) {
+      inspect(value as Record<string, unknown>, path, acceptsNul);
+    }
+    path.pop();
+  }
+}
+
+export async function readJson(request: FastifyRequest, bytes: Buffer): Promise<unknown> {
+  if (bytes.length === 0) return undefined;
+  let body: unknown;
+  try {
+    body = JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    throw refuse("malformed", { field: "body", message: "The body is not valid JSON." });
+  }
+  if (typeof body === "object" && body !== null) {
+    inspect(body as Record<string, unknown>, [], request.routeOptions.config.acceptsNul ?? false);
+  }
+  return body;
+}
