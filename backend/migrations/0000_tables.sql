@@ -27,4 +27,31 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identity" UNIQUE("issuer","sso_subject")
 );
 --> statement-breakpoint
-ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+CREATE TABLE "report_deliveries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"report_id" uuid NOT NULL,
+	"address" text NOT NULL,
+	"typed" boolean NOT NULL,
+	"mailing_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"reason" text,
+	"queued_at" timestamp with time zone NOT NULL,
+	"sent_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"walk_id" uuid NOT NULL,
+	"facility_id" text NOT NULL,
+	"revision" integer NOT NULL,
+	"edits" integer DEFAULT 0 NOT NULL,
+	"pdf_key" text,
+	"file_name" text,
+	"letter" jsonb,
+	"notice" text,
+	CONSTRAINT "reports_revision" UNIQUE("walk_id","revision")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_deliveries" ADD CONSTRAINT "report_deliveries_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "report_deliveries_report" ON "report_deliveries" USING btree ("report_id");
