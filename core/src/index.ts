@@ -19,6 +19,8 @@ export * from "./recipients";
 export * from "./reports";
 export * from "./tasks";
 export * from "./templates/due";
+export * from "./templates/paste";
+export * from "./templates/starters";
 export * from "./templates/template";
 export * from "./time";
 export * from "./units/filter";
