@@ -52,6 +52,42 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_revision" UNIQUE("walk_id","revision")
 );
 --> statement-breakpoint
+CREATE TABLE "fms_attempts" (
+	"write_id" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fms_statuses" (
+	"facility_id" text PRIMARY KEY NOT NULL,
+	"revision" uuid,
+	"attempted_at" timestamp with time zone,
+	"refreshed_at" timestamp with time zone,
+	"failure" text
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"facility_id" text NOT NULL,
+	"fms_unit_ref" text NOT NULL,
+	"number" text NOT NULL,
+	"size_label" text NOT NULL,
+	"building" text,
+	"floor" integer,
+	"walk_order" integer,
+	"status" text NOT NULL,
+	"rental_ref" text,
+	"tenant_ref" text,
+	"tenant_name" text,
+	"tenant_phone" text,
+	"paid_through" date,
+	"balance_due" integer NOT NULL,
+	"days_past_due" integer NOT NULL,
+	"stale" boolean NOT NULL,
+	"retired" boolean NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "units_fms_ref" UNIQUE("facility_id","fms_unit_ref")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_deliveries" ADD CONSTRAINT "report_deliveries_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "report_deliveries_report" ON "report_deliveries" USING btree ("report_id");
