@@ -60,7 +60,7 @@ function readTable(above: PastedLine[], rows: PastedLine[], columns: Columns): P
 type Role = "item" | "wrapped" | "heading" | "skipped";
 
 function rolesOf(lines: PastedLine[]): Role[] {
-  const isList = lines.filter(({ listed }) => listed).length * 3 > lines.length;
+  const isList = lines.filter(({ listed }) => listed).length * 4 > lines.length;
   const allShouted = lines.every((line) => isShouted(textOf(line)));
   const lastListed = lines.map(({ listed }) => listed).lastIndexOf(true);
   let signedOff = false;
