@@ -76,6 +76,11 @@ describe("a pasted spreadsheet", () => {
     expect(parseChecklist(sheet).items).toEqual(items);
   });
 
+  it.each([",", ";"])("reads a saved file that is parted by %j", (mark) => {
+    const file = 'Section|Item|Hint\nGate|"Opens"|Try both keypads\nGate|Closes|\nHalls|Swept|';
+    expect(parseChecklist(file.replaceAll("|", mark)).items).toEqual(items);
+  });
+
   it("takes a second column as hints", () => {
     expect(parseChecklist("Opens\tTry both keypads\nCloses\t").items).toEqual([
       { text: "Opens", section: null, hint: "Try both keypads" },

@@ -1,5 +1,6 @@
 // Reads a checklist pasted from a word processor, a spreadsheet or an email. Whatever it does not
 // take as an item or a heading comes back in `skipped`, so the preview can show it.
+import Papa from "papaparse";
 import { pastedLines, type PastedLine } from "./pasted-lines";
 
 export interface PastedItem {
@@ -108,8 +109,19 @@ function readList(lines: PastedLine[]): PastedChecklist {
   return checklist;
 }
 
+/** A saved sheet as a copied one. Commas part columns only under a header: items have them too. */
+function withTabs(pasted: string): string {
+  const isName = (cell: string) =>
+    Object.values(COLUMN_NAMES).some((name) => name.test(cell.trim()));
+  const sheet = ["\t", ";", ","]
+    .map((delimiter) => Papa.parse<string[]>(pasted, { delimiter }).data)
+    .find((rows) => rows.some((cells) => cells.filter(isName).length > 1));
+  const flat = (cell: string) => cell.replace(/\s+/g, " ");
+  return sheet?.map((cells) => cells.map(flat).join("\t")).join("\n") ?? pasted;
+}
+
 export function parseChecklist(pasted: string): PastedChecklist {
-  const lines = pastedLines(pasted);
+  const lines = pastedLines(withTabs(pasted));
   const header = lines.findIndex(namedColumns);
   const named = lines[header] && namedColumns(lines[header]);
   if (named) return readTable(lines.slice(0, header), lines.slice(header + 1), named);
