@@ -114,7 +114,7 @@ function withTabs(pasted: string): string {
   const isName = (cell: string) =>
     Object.values(COLUMN_NAMES).some((name) => name.test(cell.trim()));
   const sheet = ["\t", ";", ","]
-    .map((delimiter) => Papa.parse<string[]>(pasted, { delimiter }).data)
+    .map((delimiter) => Papa.parse<string[]>(pasted.replace(/\r\n?/g, "\n"), { delimiter }).data)
     .find((rows) => rows.some((cells) => cells.filter(isName).length > 1));
   const flat = (cell: string) => cell.replace(/\s+/g, " ");
   return sheet?.map((cells) => cells.map(flat).join("\t")).join("\n") ?? pasted;
