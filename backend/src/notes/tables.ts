@@ -1,0 +1,23 @@
+// Notes, as other phones download them. A walk reads its own from its audit events.
+import type { Note } from "@walkthrough/core";
+import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { changedIn, isoInstant } from "../platform/columns";
+
+export const notes = pgTable(
+  "notes",
+  {
+    id: uuid().primaryKey(),
+    facilityId: text().notNull(),
+    walkId: uuid(),
+    itemId: text(),
+    unitId: uuid(),
+    text: text().notNull(),
+    source: text().$type<Note["source"]>().notNull(),
+    correction: boolean().notNull(),
+    authorId: uuid().notNull(),
+    authorName: text().notNull(),
+    createdAt: isoInstant().notNull(),
+    changedIn: changedIn(),
+  },
+  (table) => [index("notes_changed").on(table.facilityId, table.changedIn)],
+);

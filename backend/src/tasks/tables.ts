@@ -1,0 +1,40 @@
+// Tasks. They live here at every facility, and are mirrored where the FMS keeps them too.
+import type { FmsResult, Task } from "@walkthrough/core";
+import { isNotNull } from "drizzle-orm";
+import { date, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { changedIn, isoInstant } from "../platform/columns";
+
+export const tasks = pgTable(
+  "tasks",
+  {
+    id: uuid().primaryKey(),
+    facilityId: text().notNull(),
+    unitId: uuid(),
+    title: text().notNull(),
+    description: text(),
+    dueDate: date(),
+    priority: text().$type<Task["priority"]>().notNull(),
+    state: text().$type<Task["state"]>().notNull(),
+    walkId: uuid(),
+    itemId: text(),
+    findingId: uuid(),
+    fmsTaskRef: text(),
+    fmsResult: text().$type<FmsResult>(),
+    fmsReason: text(),
+    /** A user's id, or "fms". */
+    createdBy: text().notNull(),
+    createdByName: text().notNull(),
+    createdAt: isoInstant().notNull(),
+    completedBy: text(),
+    completedByName: text(),
+    completedAt: isoInstant(),
+    completionNotes: jsonb().$type<Task["completionNotes"]>().notNull().default([]),
+    changedIn: changedIn(),
+  },
+  (table) => [
+    index("tasks_listed").on(table.facilityId, table.createdAt, table.id),
+    index("tasks_state").on(table.facilityId, table.state, table.createdAt, table.id),
+    index("tasks_walk").on(table.walkId).where(isNotNull(table.walkId)),
+    index("tasks_changed").on(table.facilityId, table.changedIn),
+  ],
+);
