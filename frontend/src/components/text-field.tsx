@@ -1,8 +1,8 @@
 // A labelled text input. It counts toward its limit but never cuts what was typed or pasted.
+import { formatCount } from "@walkthrough/core";
 import type { Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { fonts, radius, size, space, themedStyles, usePalette } from "@/theme";
-import { formatCount } from "@/utils/words";
 import { Field, type FieldProps } from "./field";
 import { Text } from "./text";
 

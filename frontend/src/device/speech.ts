@@ -28,9 +28,10 @@ export function listen({ onWords, onEnd }: Listener): () => void {
   let open = true;
 
   function close() {
-    if (open && subscriptions.length > 0) recogniser?.abort();
     open = false;
+    if (subscriptions.length === 0) return;
     subscriptions.splice(0).forEach((subscription) => subscription.remove());
+    recogniser?.abort();
   }
 
   function end(problem: SpeechProblem | null) {

@@ -1,0 +1,3 @@
+// The app's entry. The platform is prepared before any screen or schema is loaded.
+import "./src/device/prepare";
+import "expo-router/entry";

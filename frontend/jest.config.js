@@ -1,0 +1,11 @@
+// Screens and the native side of src/device, once as iOS and once as Android. Files that end in
+// .test.ts need no React Native, and run under vitest.
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/src/**/*.test.tsx"],
+  roots: ["<rootDir>/src", "<rootDir>/app"],
+  setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
+});
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };
