@@ -1,25 +1,31 @@
-// Tests that run under Node. Screens run under jest-expo, in frontend/, and journeys in e2e/.
+// Every test but those of the screens, which run under jest-expo in frontend/.
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
-const project = (name: string, include: string, exclude: string[] = []) => ({
-  extends: true as const,
-  test: { name, include: [include], exclude: ["**/node_modules/**", ...exclude] },
-});
-
 const LONG = "**/*.long.test.ts";
+const MINUTE = 60_000;
+
+const project = (name: string, include: string, testTimeout = MINUTE) => ({
+  extends: true as const,
+  test: {
+    name,
+    testTimeout,
+    include: [include],
+    exclude: ["**/node_modules/**", ...(name === "long" ? [] : [LONG])],
+  },
+});
 
 export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("frontend/src", import.meta.url)) } },
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
+    hookTimeout: 2 * MINUTE,
     projects: [
-      project("core", "core/**/*.test.ts", [LONG]),
-      project("backend", "{backend,sandbox,cli}/**/*.test.ts", [LONG]),
-      project("phone", "frontend/src/**/*.test.ts", [LONG]),
-      project("system", "e2e/system/**/*.test.ts", [LONG]),
-      project("long", `{core,backend,cli,e2e/system}/${LONG}`),
+      project("core", "core/**/*.test.ts"),
+      project("backend", "{backend,sandbox,cli}/**/*.test.ts"),
+      project("phone", "frontend/src/**/*.test.ts"),
+      project("system", "e2e/system/**/*.test.ts"),
+      project("journeys", "e2e/journeys/**/*.test.ts", 3 * MINUTE),
+      project("long", `{core,backend,cli,e2e}/${LONG}`, 60 * MINUTE),
     ],
   },
 });

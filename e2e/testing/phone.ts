@@ -1,0 +1,94 @@
+// The app in a browser of its own, with the steps that every journey takes.
+import type { DemoLogin } from "@walkthrough/sandbox/demo/accounts";
+import { DEMO_SITES } from "@walkthrough/sandbox/fms/index";
+import type { Browser, BrowserContext, Page } from "playwright-core";
+
+export interface PhoneOptions {
+  /** Leave out to stay on Sign-in. */
+  login?: DemoLogin;
+  /** The facility to open once signed in. Null stays on the picker. */
+  facility?: string | null;
+  width?: number;
+  camera?: boolean;
+  /** Runs before the app first loads. */
+  prepare?: (context: BrowserContext) => Promise<unknown>;
+}
+
+type Role = Parameters<Page["getByRole"]>[0];
+
+export class Phone {
+  /** Uncaught errors, and anything that the content security policy blocked. */
+  readonly errors: string[] = [];
+  page!: Page;
+
+  private constructor(
+    readonly context: BrowserContext,
+    readonly url: string,
+  ) {
+    context.on("weberror", (error) => this.errors.push(String(error.error().stack)));
+    context.on("console", (line) => {
+      if (line.text().includes("Content Security Policy")) this.errors.push(line.text());
+    });
+  }
+
+  static async open(browser: Browser, url: string, options: PhoneOptions = {}): Promise<Phone> {
+    const { login, facility = "north", width = 390, camera = true, prepare } = options;
+    const context = await browser.newContext({
+      viewport: { width, height: 844 },
+      timezoneId: "America/Los_Angeles",
+      permissions: camera ? ["camera", "microphone"] : [],
+    });
+    context.setDefaultTimeout(30_000);
+    await prepare?.(context);
+
+    const phone = new Phone(context, url);
+    await phone.launch();
+    if (login) await phone.signIn(login);
+    if (login && facility) await phone.openFacility(facility);
+    return phone;
+  }
+
+  private async launch(path = "/") {
+    this.page = await this.context.newPage();
+    await this.page.goto(this.url + path);
+  }
+
+  /** Screens that are stacked under the one in front stay in the page, hidden. */
+  text = (text: string | RegExp) => this.page.getByText(text).filter({ visible: true });
+
+  control = (name: string | RegExp, role: Role = "button") =>
+    this.page.getByRole(role, { name, exact: true });
+
+  see = (text: string | RegExp) => this.text(text).first().waitFor();
+
+  tap = (name: string | RegExp, role?: Role) => this.control(name, role).last().click();
+
+  type = (label: string, text: string) => this.control(label, "textbox").last().fill(text);
+
+  async signIn(login: DemoLogin) {
+    const popup = this.context.waitForEvent("page");
+    await this.tap("Sign in with SSO");
+    await (await popup).locator(`button[value="${login}"]`).click({ noWaitAfter: true });
+  }
+
+  async openFacility(id: string) {
+    await this.tap(new RegExp(DEMO_SITES.find((site) => site.id === id)!.name));
+    await this.see(/^Start walk$/i);
+  }
+
+  /** Waits until the app is stored for use with no network, then takes the network away. */
+  async goOffline() {
+    await this.page.evaluate("navigator.serviceWorker.ready.then(() => {})");
+    await this.context.setOffline(true);
+  }
+
+  goOnline = () => this.context.setOffline(false);
+
+  /** Ends the app with no warning, and starts it again. */
+  async kill(path?: string) {
+    await this.page.close();
+    await this.launch(path);
+  }
+
+  close = () => this.context.close();
+}
