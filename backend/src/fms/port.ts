@@ -20,7 +20,8 @@ export interface FmsUnit {
   walkOrder: number | null;
   rented: boolean;
   rentable: boolean;
-  overlocked: boolean;
+  /** Null when the FMS did not say. */
+  overlocked: boolean | null;
   /** Null on a rented unit means that its ledger could not be read. */
   rental: FmsRental | null;
 }

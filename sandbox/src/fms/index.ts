@@ -14,7 +14,7 @@ export { PLANTED_SECRET, type SiteSpec } from "./site";
 export const DEMO_SITES: SiteSpec[] = [
   {
     id: "north",
-    name: "North Point Storage",
+    name: "Sample Storage North",
     system: "fmsB",
     connection: "demo-b",
     units: 1_200,
@@ -22,7 +22,7 @@ export const DEMO_SITES: SiteSpec[] = [
   },
   {
     id: "harbor",
-    name: "Harbor Self Storage",
+    name: "Sample Storage Harbor",
     system: "fmsA",
     connection: "demo-a",
     units: 450,
@@ -30,7 +30,7 @@ export const DEMO_SITES: SiteSpec[] = [
   },
   {
     id: "mesa",
-    name: "Mesa Mini Storage",
+    name: "Sample Storage Mesa",
     system: "fmsB",
     connection: "demo-b",
     units: 60,
@@ -38,7 +38,7 @@ export const DEMO_SITES: SiteSpec[] = [
   },
   {
     id: "elsewhere",
-    name: "Elsewhere Storage",
+    name: "Example Lockers",
     system: "fmsB",
     connection: "other-b",
     units: 40,

@@ -1,4 +1,5 @@
 // What no public material confirms about fmsA. With access to a live system, correct it here.
+import { daysBetween } from "@walkthrough/core";
 
 export const ASSUMED = {
   /** The column of TenantNotesRetrieve that holds a note's text. */
@@ -12,5 +13,5 @@ export const ASSUMED = {
   needsLedger: (paidThrough: string | null, overlocked: boolean | undefined, today: string) =>
     !paidThrough || paidThrough < today || overlocked !== false,
   daysPastDue: (paidThrough: string | null, today: string) =>
-    paidThrough ? Math.max(0, (Date.parse(today) - Date.parse(paidThrough)) / 86_400_000) : 0,
+    paidThrough ? Math.max(0, daysBetween(paidThrough, today)) : 0,
 };

@@ -51,7 +51,7 @@ async function readLists(call: SoapCall, today: string) {
       walkOrder: entry?.iWalkThruOrder ?? null,
       rented: row.bRented,
       rentable: row.bRentable,
-      overlocked: overlocked ?? false,
+      overlocked: overlocked ?? (row.bRented ? null : false),
       rental: null,
     };
     if (!row.bRented || !entry?.TenantID || !entry.LedgerID) return unit;
