@@ -5,8 +5,7 @@ export type Tables = Record<string, Row[]>;
 
 const ENTITIES = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;", "'": "&apos;" };
 
-/** Also right for HTML. */
-export const escapeXml = (text: string) =>
+const escapeXml = (text: string) =>
   text.replace(/[&<>"']/g, (mark) => ENTITIES[mark as keyof typeof ENTITIES]);
 
 /** The text of a request's element. Requests are flat, so a pattern is enough. */

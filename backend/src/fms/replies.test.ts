@@ -1,0 +1,3 @@
+import { fuzzReplies } from "./testing/reply-fuzz";
+
+fuzzReplies(300);
