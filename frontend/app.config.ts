@@ -10,7 +10,9 @@ const development = process.env.WALKTHROUGH_DEVELOPMENT === "1";
 
 function serverAddress(): string | undefined {
   const address = process.env.WALKTHROUGH_SERVER?.trim();
-  if (!address) return undefined;
+  // The web build needs none, since it talks to the server that serves it.
+  if (!address && !process.argv.includes("prebuild")) return undefined;
+  if (!address) throw new Error("Set WALKTHROUGH_SERVER to your server's https:// address.");
   const protocol = URL.parse(address)?.protocol;
   if (protocol !== "https:" && !(development && protocol === "http:")) {
     throw new Error(`WALKTHROUGH_SERVER must be an https:// address, not "${address}".`);

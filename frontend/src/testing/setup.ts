@@ -6,6 +6,7 @@ import { phone, resetPhone, subscribe } from "./phone";
 
 const mockModules = () => jest.requireActual("./native-modules");
 
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("@react-native-community/netinfo", () => mockModules().netInfo);
 jest.mock("expo-camera", () => mockModules().camera);
 jest.mock("expo-crypto", () => mockModules().crypto);

@@ -3,14 +3,14 @@
 import { cp, rm } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { generateSW } from "workbox-build";
-import { appFolder, expo } from "./expo.mts";
+import { appFolder, expo } from "./expo";
 
 // Expo exports only inside the app's folder. Building aside also spares dist/ when a build fails.
 const staging = join(appFolder, ".cache", `web-${process.pid}`);
 const [given] = process.argv.slice(2);
 const target = given ? resolve(process.env.INIT_CWD ?? "", given) : join(appFolder, "dist");
 
-expo(["export", "--platform", "web", "--output-dir", staging]);
+await expo(["export", "--platform", "web", "--output-dir", staging]);
 await rm(join(staging, "metadata.json"));
 
 const { count, size, warnings } = await generateSW({
