@@ -9,7 +9,7 @@ import { FacilityDirectory } from "./platform/facilities";
 import { JobQueue } from "./platform/job-queue";
 import { createLog } from "./platform/log";
 import { smtpMail } from "./platform/mail";
-import { openDatabase, openFiles, type Platform } from "./platform/platform";
+import { openDatabase, openFiles, readEpoch, type Platform } from "./platform/platform";
 import { createServer } from "./platform/server";
 
 export interface BackendOptions {
@@ -18,7 +18,7 @@ export interface BackendOptions {
   webRoot?: string;
   clock?: Clock;
   log?: Logger;
-  /** In place of the one that the configuration names. Closed with the backend. */
+  /** In place of the one that the configuration names. Whoever opened it closes it. */
   database?: Database;
 }
 
@@ -41,8 +41,12 @@ export async function createBackend(config: Config, options: BackendOptions = {}
     mail: smtpMail(config.smtp),
     facilities: new FacilityDirectory(config),
     log,
+    epoch: await readEpoch(database.db),
   };
-  const stopWork = () => jobs.stop().finally(() => database.close());
+  async function stopWork() {
+    await jobs.stop();
+    if (!options.database) await database.close();
+  }
 
   try {
     const auth = setUpAuth(platform);

@@ -39,6 +39,15 @@ export class Provider {
     return this.discovered;
   }
 
+  /** Tries our client's logon. A provider that accepts it goes on to refuse the made-up token. */
+  async check() {
+    await oidc.refreshTokenGrant(await this.discover(), "check").catch((error: unknown) => {
+      const refused = error instanceof oidc.ResponseBodyError ? error.error : undefined;
+      if (refused === "invalid_grant") return;
+      throw refused ? new Error(`The provider answered ${refused}`) : error;
+    });
+  }
+
   async signInUrl({ redirectUri, codeChallenge, state, nonce }: Attempt): Promise<string> {
     return oidc.buildAuthorizationUrl(await this.discover(), {
       redirect_uri: redirectUri,

@@ -10,6 +10,7 @@ const CATALOGUE = {
   forbidden: [403, "You don't have permission to do that."],
   not_found: [404, "That could not be found."],
   conflict: [409, "That conflicts with what is already saved."],
+  template_changed: [409, "Someone else has saved this template since you opened it."],
   unsupported: [409, "This facility doesn't support that."],
   too_large: [413, "The request is too large."],
   unsupported_type: [415, "That type of content is not accepted here."],

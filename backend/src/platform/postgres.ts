@@ -1,10 +1,13 @@
 // The database as a PostgreSQL server, which any number of processes may share.
+import { randomUUID } from "node:crypto";
+import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import type { Logger } from "pino";
-import { DRIZZLE_OPTIONS, type Database } from "./database";
+import { DRIZZLE_OPTIONS, rowsOf, type Database, type Db } from "./database";
 import { MIGRATIONS_DIR } from "./package-files";
+import { rootCause, SetupError } from "./setup-error";
 
 const MIGRATION_LOCK = 0x77616c6b;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -20,9 +23,41 @@ async function migrateUnderLock(pool: pg.Pool) {
   }
 }
 
+const connectionTo = (connectionString: string) => ({
+  connectionString,
+  connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  application_name: `walkthrough ${randomUUID()}`,
+});
+
+/** Connects without changing anything, and throws if the tables could not be made there. */
+export async function checkPostgres(connectionString: string): Promise<string> {
+  const client = new pg.Client(connectionTo(connectionString));
+  await client.connect();
+  const { rows } = await client
+    .query(
+      `select current_setting('server_version') as version,
+              has_database_privilege(current_database(), 'create')
+              and has_schema_privilege('public', 'create') as allowed`,
+    )
+    .finally(() => client.end());
+  if (!rows[0].allowed)
+    throw new Error("This user can't create tables. Make it the database's owner");
+  return `PostgreSQL ${rows[0].version}`;
+}
+
+export async function usedByAnotherProcess(db: Db): Promise<boolean> {
+  const others = await rowsOf(
+    db,
+    sql`select 1 from pg_stat_activity
+        where datname = current_database() and application_name like 'walkthrough %'
+          and application_name <> current_setting('application_name')`,
+  );
+  return others.length > 0;
+}
+
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
-  const connection = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
-  const pool = new pg.Pool({ ...connection, max: 16, keepAlive: true });
+  const connection = connectionTo(connectionString);
+  const pool = new pg.Pool({ ...connection, min: 1, max: 16, keepAlive: true });
   // With no listener, a connection that drops between two queries ends the process.
   pool.on("error", (err) => log.warn({ err }, "Lost a database connection"));
   pool.on("connect", (client) => client.on("error", () => undefined));
@@ -31,7 +66,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     await migrateUnderLock(pool);
   } catch (error) {
     await pool.end();
-    throw error;
+    throw new SetupError(`Can't use the database at DATABASE_URL: ${rootCause(error)}`);
   }
   return {
     db: drizzle(pool, DRIZZLE_OPTIONS),

@@ -101,6 +101,7 @@ export async function createTestApp(options: Options = {}) {
     listen: async () => `${await server.listen({ host: "127.0.0.1", port: 0 })}/api`,
     async close() {
       await backend.close();
+      await database.close();
       await Promise.all([fms.close(), inbox.close(), rm(dataDir, { recursive: true })]);
     },
   };

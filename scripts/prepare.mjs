@@ -1,0 +1,11 @@
+// npm runs `prepare` to pack the package or install it from git, where it must be built,
+// and also after a plain install in a checkout, where a minute's build would be unwelcome.
+import { execSync } from "node:child_process";
+import { relative } from "node:path";
+
+const { INIT_CWD = ".", npm_command: command } = process.env;
+const inCheckout = !relative(".", INIT_CWD).startsWith("..");
+
+if (command === "pack" || command === "publish" || !inCheckout) {
+  execSync("npm run -s build", { stdio: ["ignore", 2, 2] });
+}
