@@ -12,6 +12,9 @@ export interface Heading {
 
 export const FROM_THE_START: Heading = { unitId: null, checkId: null, reversed: false };
 
+/** Where skipping the last door leads. It is no unit's id, so no door lies ahead of it. */
+export const END_OF_ROUTE = "end";
+
 export const headingTo = (walk: Walk, unitId: string, reversed: boolean): Heading => ({
   unitId,
   checkId: standingCheck(walk, unitId)?.id ?? null,

@@ -112,9 +112,13 @@ export function applyToWalk(walk: Walk, command: WalkCommand, actor: Actor): voi
     case "walk.answer":
       walk.answers.set(data.itemId, { id, ...data, answeredAt: at });
       break;
-    case "walk.checkUnit":
-      walk.checks.set(data.unitId, [...(walk.checks.get(data.unitId) ?? []), checkFrom(command)]);
+    case "walk.checkUnit": {
+      const earlier = walk.checks.get(data.unitId) ?? [];
+      // Moves the door to the end, so that the map stays in the order of the latest checks.
+      walk.checks.delete(data.unitId);
+      walk.checks.set(data.unitId, [...earlier, checkFrom(command)]);
       break;
+    }
     case "walk.undoCheck": {
       const rest = walk.checks.get(data.unitId)?.filter((check) => check.id !== data.checkId);
       if (rest?.length) walk.checks.set(data.unitId, rest);
