@@ -1,0 +1,2 @@
+// The facility's home.
+export { HomeScreen as default } from "@/home/home-screen";

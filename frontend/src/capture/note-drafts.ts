@@ -1,0 +1,45 @@
+// Half-written notes, kept on the device at every keystroke. A walk's are kept together, so that
+// it can reopen one after a kill and never finishes over one.
+import { useDraft, useDrafts } from "@/data";
+import { subjectKey, type Subject } from "./subject";
+
+export interface NoteDraft {
+  subject: Subject;
+  title: string;
+  text: string;
+  dictated: boolean;
+  /** Its composer was on screen and has not been closed. */
+  open: boolean;
+}
+
+type Shelf = Record<string, NoteDraft>;
+
+const EMPTY: Shelf = {};
+
+const shelfKey = (walkId: Subject["walkId"]) => `${walkId ?? "units"}:notes`;
+
+export function useNoteDraft(subject: Subject) {
+  const drafts = useDrafts();
+  const key = shelfKey(subject.walkId);
+  const name = subjectKey(subject);
+  const [shelf] = useDraft(key, EMPTY);
+
+  /** Dictation can hand over two phrases between renders, so edits start from what is stored. */
+  const latest = (): NoteDraft | undefined => drafts.read<Shelf>(key)?.[name];
+
+  function keep(draft: NoteDraft | null) {
+    const next = { ...drafts.read<Shelf>(key) };
+    if (draft?.text) next[name] = draft;
+    else delete next[name];
+    drafts.write(key, next);
+  }
+
+  return { draft: shelf[name] as NoteDraft | undefined, latest, keep };
+}
+
+/** Reads on demand, so that typing doesn't redraw the walk. */
+export function useUnsavedNotes(walkId: string): () => NoteDraft[] {
+  const drafts = useDrafts();
+  return () =>
+    Object.values(drafts.read<Shelf>(shelfKey(walkId)) ?? EMPTY).filter(({ text }) => text.trim());
+}

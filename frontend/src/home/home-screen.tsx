@@ -1,0 +1,45 @@
+// A facility's home: what needs attention, the walks to do, and the way to everything else.
+import { router } from "expo-router";
+import { StyleSheet } from "react-native";
+import { Brand, Chip, Row, Screen } from "@/components";
+import { useAccess, useFacility } from "@/data";
+import { SyncCapsule } from "@/session/sync-capsule";
+import { OpenWalkCards } from "@/walks/open-walk-cards";
+import { StartWalkList } from "@/walks/start-walk-list";
+import { FacilityRows } from "./facility-rows";
+import { HomeAlerts } from "./home-alerts";
+import { HomeFigures } from "./home-figures";
+
+export function HomeScreen() {
+  const { name } = useFacility();
+  const mayWalk = useAccess("walk") === null;
+  const header = (
+    <>
+      <Row wrap style={styles.top}>
+        <Brand />
+        <SyncCapsule />
+      </Row>
+      <Row>
+        <Chip
+          menu
+          label={name}
+          aria-label={`${name}, change facility`}
+          onPress={() => router.push("/facilities")}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Screen header={header} testID="home-screen">
+      <HomeAlerts />
+      <HomeFigures />
+      {mayWalk && <OpenWalkCards />}
+      {mayWalk && <StartWalkList />}
+      <FacilityRows />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { justifyContent: "space-between" },
+});

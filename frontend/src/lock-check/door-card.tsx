@@ -1,0 +1,119 @@
+// The door at hand, readable at arm's length: its number, and what should be on it.
+import {
+  closesByCheck,
+  FINDING_TITLES,
+  UNIT_STATUS_NAMES,
+  type DoorPrompt,
+  type ExpectedLock,
+  type Finding,
+  type Unit,
+  type UnitCheck,
+} from "@walkthrough/core";
+import { memo } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { Card, Column, Icon, IconButton, Row, Text, type IconName } from "@/components";
+import { SEVERITY_LOOKS } from "@/findings/severity";
+import { useSteadyCallback } from "@/hooks/use-steady-callback";
+import { size, space, type Tone } from "@/theme";
+import { checkStatus, doorName } from "./door-words";
+
+/** Below this window height the card gives up size, so that Undo stays in view. */
+const SHORT_WINDOW = 740;
+const MOST_LARGE_CHARACTERS = 6;
+
+/** The usual door is plain, so that any other stands out in a run of them. */
+const LOCK_LOOKS: Record<ExpectedLock, { icon: IconName; tone?: Tone }> = {
+  tenant_lock: { icon: "lock-closed" },
+  overlock: { icon: "shield", tone: "warning" },
+  company_lock: { icon: "key", tone: "info" },
+  no_lock: { icon: "lock-open", tone: "info" },
+};
+const REMOVAL_LOOK = { icon: "alert-circle", tone: "danger" } as const;
+const GONE_LOOK = { icon: "help-circle", tone: "violet" } as const;
+
+interface Props {
+  /** Missing, with `prompt`, for a unit that has left the FMS since the walk began. */
+  unit: Unit | undefined;
+  prompt: DoorPrompt | undefined;
+  check: UnitCheck | undefined;
+  findings: Finding[];
+  ahead: (Unit | undefined)[];
+  onDetails: () => void;
+}
+
+export function DoorCard({ unit, prompt, check, findings, ahead, ...on }: Props) {
+  const onDetails = useSteadyCallback(on.onDetails);
+  const short = useWindowDimensions().height < SHORT_WINDOW;
+  const name = doorName(unit);
+  const lock = prompt ? LOCK_LOOKS[prompt.expected] : GONE_LOOK;
+  const { icon, tone } = prompt?.removalReason ? REMOVAL_LOOK : lock;
+  const facts = unit && [unit.sizeLabel, UNIT_STATUS_NAMES[unit.status]].filter(Boolean);
+  return (
+    <Card tone={tone ?? "accent"} style={[styles.card, short && styles.short]}>
+      <Column accessible aria-live="polite" style={styles.words}>
+        <Text variant="caption" centered style={styles.clear}>
+          {facts?.join(" · ") ?? "No longer in the FMS"}
+        </Text>
+        <Text
+          testID="door-number"
+          variant={short || name.length > MOST_LARGE_CHARACTERS ? "figure" : "display"}
+          maxFontSizeMultiplier={1.15}
+          centered
+        >
+          {name}
+        </Text>
+        <Row>
+          <Icon name={icon} size={22} tone={tone ?? "neutral"} />
+          <Text variant="large" tone={tone} testID="door-instruction">
+            {prompt?.instruction ?? "Check the door if it is still there"}
+          </Text>
+        </Row>
+        {prompt?.removalReason ? <Note tone="danger" text={prompt.removalReason} /> : null}
+        {findings.map((finding) => (
+          <Note
+            key={finding.id}
+            tone={SEVERITY_LOOKS[finding.severity].tone}
+            text={`Open finding: ${FINDING_TITLES[finding.kind]}. ${
+              closesByCheck(finding) ? "“As expected” closes it." : "Only a note closes it."
+            }`}
+          />
+        ))}
+        {check && <Note text={`Earlier in this walk: ${checkStatus(check).label}`} />}
+      </Column>
+      {!short && (
+        <Text variant="caption" centered numberOfLines={1}>
+          {ahead.length > 0 ? `Next: ${ahead.map(doorName).join(" · ")}` : "Last door on the route"}
+        </Text>
+      )}
+      <Details onPress={onDetails} />
+    </Card>
+  );
+}
+
+function Note({ text, tone }: { text: string; tone?: Tone }) {
+  return (
+    <Text variant="control" tone={tone} centered style={styles.note}>
+      {text}
+    </Text>
+  );
+}
+
+const Details = memo(function Details({ onPress }: { onPress: () => void }) {
+  return (
+    <IconButton
+      icon="camera-outline"
+      label="Photo or note at this door"
+      onPress={onPress}
+      style={styles.details}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xl },
+  short: { paddingVertical: space.sm },
+  words: { alignItems: "center", gap: 0 },
+  clear: { marginHorizontal: size.target },
+  note: { marginTop: space.xs },
+  details: { position: "absolute", top: space.xs, right: space.xs },
+});

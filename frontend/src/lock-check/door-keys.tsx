@@ -1,0 +1,131 @@
+// The lock check's keypad. Every key keeps its place at every door, so a thumb can learn it.
+import { SIGHT_NAMES, type DoorPrompt, type Sight } from "@walkthrough/core";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { Button, Column, Icon, Row, Text, Touchable, type IconName } from "@/components";
+import type { Action } from "@/components/banner";
+import type { UnitView } from "@/data";
+import { useSingleTap } from "@/hooks/use-single-tap";
+import { radius, size, usePalette, type Tone } from "@/theme";
+import { RemovalButton } from "./removal-button";
+
+type KeyName = Sight | "skip" | "jump";
+
+const LABELS: Record<KeyName, string> = { ...SIGHT_NAMES, skip: "Skip", jump: "Jump to…" };
+
+const KEYPAD: { name: KeyName; icon: IconName; tone?: Tone }[][] = [
+  [
+    { name: "no_lock", icon: "lock-open-outline", tone: "danger" },
+    { name: "tampered", icon: "warning-outline", tone: "danger" },
+    { name: "not_latched", icon: "alert-circle-outline", tone: "danger" },
+  ],
+  [
+    { name: "tenant_lock", icon: "lock-closed-outline", tone: "warning" },
+    { name: "overlock", icon: "shield-outline", tone: "warning" },
+    { name: "company_lock", icon: "key-outline", tone: "warning" },
+  ],
+  [
+    { name: "could_not_check", icon: "eye-off-outline", tone: "neutral" },
+    { name: "skip", icon: "play-skip-forward-outline" },
+    { name: "jump", icon: "search-outline" },
+  ],
+];
+
+interface Props {
+  walkId: string;
+  unit: UnitView | undefined;
+  prompt: DoorPrompt | undefined;
+  /** Given at the end of the route, where it takes the place of "As expected". */
+  onward: Action | undefined;
+  /** With no sight, a plain "Mark checked". */
+  onSight: (seen: Sight | undefined) => Promise<void>;
+  onSkip: () => void;
+  onJump: () => void;
+}
+
+export function DoorKeys({ walkId, unit, prompt, onward, onSight, onSkip, onJump }: Props) {
+  const { tap, settling } = useSingleTap((key: KeyName | "main") => {
+    if (key === "skip") return onSkip();
+    if (key === "jump") return onJump();
+    if (key !== "main") return onSight(key);
+    return onward ? onward.onPress() : onSight(prompt?.expected);
+  });
+  const expected = prompt?.removalReason ? undefined : prompt?.expected;
+  return (
+    <Column role="group" aria-label="What is on the door" aria-disabled={settling}>
+      <Keypad expected={expected} ended={onward !== undefined} onPress={tap} />
+      {unit && prompt?.removalReason ? (
+        <RemovalButton walkId={walkId} unit={unit} />
+      ) : (
+        <MainKey
+          label={onward?.label ?? (prompt ? "As expected" : "Mark checked")}
+          icon={onward ? "arrow-forward" : "checkmark"}
+          onPress={tap}
+        />
+      )}
+    </Column>
+  );
+}
+
+const MainKey = memo(function MainKey(props: {
+  label: string;
+  icon: IconName;
+  onPress: (key: "main") => void;
+}) {
+  return <Button {...props} size="large" onPress={() => props.onPress("main")} />;
+});
+
+const Keypad = memo(function Keypad(props: {
+  expected: Sight | undefined;
+  ended: boolean;
+  onPress: (key: KeyName) => void;
+}) {
+  return KEYPAD.map((keys, row) => (
+    <Row key={row}>
+      {keys.map(({ name, icon, tone }) => (
+        <Key
+          key={name}
+          name={name}
+          icon={icon}
+          tone={name === props.expected ? "accent" : tone}
+          disabled={props.ended && name !== "jump"}
+          onPress={props.onPress}
+        />
+      ))}
+    </Row>
+  ));
+});
+
+const Key = memo(function Key(
+  props: (typeof KEYPAD)[number][number] & { disabled: boolean; onPress: (key: KeyName) => void },
+) {
+  const { name, icon, tone, disabled, onPress } = props;
+  const { tones, card, fieldBorder } = usePalette();
+  const { fill, border } = tone ? tones[tone] : { fill: card, border: fieldBorder };
+  return (
+    <Touchable
+      aria-label={LABELS[name]}
+      disabled={disabled}
+      onPress={() => onPress(name)}
+      style={[styles.key, { backgroundColor: fill, borderColor: border }]}
+    >
+      <Icon name={icon} size={22} tone={tone} />
+      <Text variant="control" tone={tone} centered maxFontSizeMultiplier={1.3}>
+        {LABELS[name]}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  key: {
+    flex: 1,
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    minHeight: size.thumb,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,45 @@
+// What the last tap recorded, with Undo. A finding also offers its photo, note and task here.
+import { isNamed, verdictOn, type Unit, type UnitCheck } from "@walkthrough/core";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { WalkEvidence } from "@/capture/walk-evidence";
+import { Button, Card, Icon, Row, Text } from "@/components";
+import { useFindings } from "@/data";
+import { MakeTaskButton } from "@/findings/make-task-button";
+import { useSingleTap } from "@/hooks/use-single-tap";
+import { space } from "@/theme";
+import { checkStatus, doorName } from "./door-words";
+
+interface Props {
+  check: UnitCheck;
+  unit: Unit | undefined;
+  onUndo: (check: UnitCheck) => Promise<void>;
+}
+
+export function LastDoor({ check, unit, onUndo }: Props) {
+  const { tap, settling } = useSingleTap(() => onUndo(check));
+  const finding = useFindings().find((open) => isNamed(open, check.id));
+  const { walkId, unitId } = check;
+  const { label, tone, icon } = checkStatus(check);
+  const found = verdictOn(check) !== null;
+  return (
+    <Card testID="door-last" tone={found ? tone : undefined} style={styles.card}>
+      <Row role="group" aria-label="Last door" aria-disabled={settling}>
+        <Icon name={icon} size={22} tone={tone} />
+        <Text variant="strong" style={styles.words}>{`${doorName(unit)} · ${label}`}</Text>
+        <Undo onPress={tap} />
+      </Row>
+      {found && <WalkEvidence subject={{ walkId, unitId }} about={doorName(unit)} />}
+      {finding && <MakeTaskButton source={{ finding }} />}
+    </Card>
+  );
+}
+
+const Undo = memo(function Undo({ onPress }: { onPress: () => void }) {
+  return <Button kind="secondary" size="compact" label="Undo" onPress={() => onPress()} />;
+});
+
+const styles = StyleSheet.create({
+  card: { padding: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+// A walk's checklist. The current item is open, and the answers for it lie under the thumb.
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import {
+  nextUnanswered,
+  type ChecklistRow,
+  type ItemNeed,
+  type Result,
+  type Walk,
+} from "@walkthrough/core";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { Screen } from "@/components";
+import type { Action } from "@/components/banner";
+import type { useSubmit } from "@/data";
+import { haptics } from "@/device/haptics";
+import { useSteadyCallback } from "@/hooks/use-steady-callback";
+import { AnswerBar } from "./answer-bar";
+import { ChecklistItem } from "./checklist-item";
+
+/** How much of the list stays above the current item: a glimpse of the one just answered. */
+const GLIMPSE = 64;
+const FREE_SCROLL = { disabled: true };
+const BUZZES = { pass: haptics.pass, fail: haptics.fail, na: haptics.tap };
+
+interface Props {
+  header: ReactNode;
+  walk: Walk;
+  rows: ChecklistRow[];
+  current: ChecklistRow;
+  needs: ReadonlyMap<string, ItemNeed>;
+  /** How often Finish has been blocked. Each time scrolls to the current item again. */
+  blockedTries: number;
+  /** Where to go once every item is answered. */
+  onward: Action;
+  save: ReturnType<typeof useSubmit>;
+  onGoTo: (itemId: string) => void;
+}
+
+export function Checklist(props: Props) {
+  const { header, walk, rows, current, needs, blockedTries, onward, save } = props;
+  const goTo = useSteadyCallback(props.onGoTo);
+  const list = useRef<FlashListRef<ChecklistRow>>(null);
+  const [laidOut, setLaidOut] = useState(false);
+  const index = rows.indexOf(current);
+  const next = nextUnanswered(rows, current.id);
+
+  useEffect(() => {
+    if (laidOut) void list.current?.scrollToIndex({ index, viewOffset: -GLIMPSE });
+  }, [index, blockedTries, laidOut]);
+
+  async function answer(result: Result) {
+    const itemId = current.id;
+    if (result !== current.result) {
+      const saved = await save("walk.answer", { walkId: walk.id, itemId, result });
+      if (!saved.ok) return;
+    }
+    BUZZES[result]();
+    // A Fail stays open for its note or photo. Any other answer takes its follow-ups away.
+    const remaining = rows.filter(({ followUpOf }) => followUpOf !== itemId);
+    goTo(result === "fail" ? itemId : (nextUnanswered(remaining, itemId)?.id ?? itemId));
+  }
+
+  const skip = next && { label: "Next unanswered", onPress: () => goTo(next.id) };
+  const footer = (
+    <AnswerBar
+      result={current.result}
+      onAnswer={answer}
+      onward={skip ?? onward}
+      done={!next && current.result !== null}
+    />
+  );
+  return (
+    <Screen scroll={false} header={header} footer={footer} testID="walk-checklist">
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={FREE_SCROLL}
+        keyboardShouldPersistTaps="handled"
+        onLoad={() => setLaidOut(true)}
+        renderItem={({ item, index: at }) => (
+          <ChecklistItem
+            {...item}
+            walkId={walk.id}
+            heading={item.section !== rows[at - 1]?.section ? item.section : null}
+            need={needs.get(item.id)}
+            highlighted={blockedTries > 0 && needs.has(item.id)}
+            current={item === current}
+            next={item === next}
+            onPress={goTo}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+// The templates that a walk can start from, those that are due first.
+import { isDue, plural, unitsInScope, type Template } from "@walkthrough/core";
+import { router } from "expo-router";
+import { useMemo } from "react";
+import { askToConfirm, Banner, ListRow, SectionTitle, StatusCapsule, toast } from "@/components";
+import {
+  useFacility,
+  useOpenWalks,
+  useRecentWalks,
+  useSubmit,
+  useTemplates,
+  useUnits,
+  useUnitsStatus,
+} from "@/data";
+import { toastRefusal } from "@/forms/toast-refusal";
+import { useNow } from "@/hooks/use-now";
+import { useSingleTap } from "@/hooks/use-single-tap";
+
+const FREQUENCY_NAMES = { daily: "Daily", weekly: "Weekly", monthly: "Monthly" };
+const NO_UNITS_YET =
+  "This facility's units haven't downloaded yet. Connect for a moment, then start the walk.";
+
+export function StartWalkList() {
+  const facility = useFacility();
+  const templates = useTemplates();
+  const units = useUnits();
+  const { loaded } = useUnitsStatus();
+  const finished = useRecentWalks();
+  const openWalks = useOpenWalks();
+  const submit = useSubmit();
+  const now = useNow();
+
+  const routes = useMemo(
+    () =>
+      templates
+        .filter(({ active }) => active)
+        .map((template) => ({ template, doors: unitsInScope(template.unitScope, units) })),
+    [templates, units],
+  );
+  const isOpen = ({ id }: Template) => openWalks.some(({ walk }) => walk.templateId === id);
+  const choices = routes
+    .map((route) => {
+      const { id, frequency } = route.template;
+      const finishes = finished.flatMap(
+        (walk) => (walk.templateId === id && walk.finishedAt) || [],
+      );
+      const due = !isOpen(route.template) && isDue(frequency, finishes, now, facility.timezone);
+      return { ...route, due };
+    })
+    .sort((a, b) => Number(b.due) - Number(a.due));
+
+  const { tap: start } = useSingleTap(async ({ template, doors }: (typeof routes)[number]) => {
+    if (template.unitScope && !loaded) return toast.warning(NO_UNITS_YET);
+    if (doors.length + template.items.length === 0) {
+      return toast.warning("No units match this template right now, so there is nothing to walk.");
+    }
+    if (isOpen(template) && !(await askToStartAnother(template))) return;
+    const started = await submit("walk.start", {
+      facilityId: facility.id,
+      templateId: template.id,
+      templateVersion: template.version,
+      deviceTz: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      unitIds: doors.map(({ id }) => id),
+    });
+    if (started.ok) router.push(`/walk/${started.value.id}`);
+    else toastRefusal(started);
+  });
+
+  function describe({ template: { unitScope, items, frequency }, doors }: (typeof routes)[number]) {
+    const parts = [
+      unitScope && (loaded ? plural(doors.length, "door") : "Doors not downloaded yet"),
+      items.length > 0 && plural(items.length, "item"),
+      frequency && FREQUENCY_NAMES[frequency],
+    ];
+    return parts.filter(Boolean).join(" · ");
+  }
+
+  return (
+    <>
+      <SectionTitle>Start walk</SectionTitle>
+      {choices.length === 0 && (
+        <Banner
+          tone="neutral"
+          title="No checklists on this phone yet"
+          message="They download when you are online. A manager sets them up under Templates."
+        />
+      )}
+      {choices.map((choice) => (
+        <ListRow
+          key={choice.template.id}
+          icon={choice.template.unitScope ? "lock-closed-outline" : "clipboard-outline"}
+          title={choice.template.name}
+          subtitle={describe(choice)}
+          trailing={choice.due && <StatusCapsule label="Due" tone="warning" />}
+          onPress={() => start(choice)}
+        />
+      ))}
+    </>
+  );
+}
+
+const askToStartAnother = ({ name }: Template) =>
+  askToConfirm({
+    title: `${name} is already in progress`,
+    message:
+      "To carry on with it, use Resume under In progress. Starting again makes a second walk.",
+    confirmLabel: "Start another",
+  });
