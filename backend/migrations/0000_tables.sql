@@ -112,11 +112,6 @@ CREATE TABLE "photos" (
 	"changed_in" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "installation" (
-	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
-	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"issuer" text NOT NULL,
