@@ -1,0 +1,2 @@
+// The More tab.
+export { SettingsScreen as default } from "@/settings/settings-screen";

@@ -1,0 +1,2 @@
+// The Tasks tab.
+export { TasksScreen as default } from "@/tasks/tasks-screen";

@@ -1,0 +1,2 @@
+// The Walks tab.
+export { CompletedWalksScreen as default } from "@/reports/completed-walks-screen";

@@ -1,0 +1,2 @@
+// The delinquency queue.
+export { DelinquencyScreen as default } from "@/delinquency/delinquency-screen";

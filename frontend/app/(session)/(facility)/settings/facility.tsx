@@ -1,0 +1,2 @@
+// A facility's own settings.
+export { FacilitySettingsScreen as default } from "@/settings/facility-settings-screen";

@@ -1,0 +1,2 @@
+// The facility's templates.
+export { TemplatesScreen as default } from "@/templates/templates-screen";

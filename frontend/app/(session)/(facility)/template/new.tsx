@@ -1,0 +1,2 @@
+// Beginning a template.
+export { NewTemplateScreen as default } from "@/templates/new-template-screen";

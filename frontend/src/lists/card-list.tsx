@@ -1,0 +1,71 @@
+// A virtual list of cards. Its rows are reused as it scrolls, so they must hold no state.
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
+import { RefreshControl, StyleSheet } from "react-native";
+import { Column, IconButton, ListGap } from "@/components";
+import { space, usePalette } from "@/theme";
+
+interface Refresher {
+  refreshing: boolean;
+  refresh: () => unknown;
+}
+
+interface Props<Item> extends FlashListProps<Item> {
+  header?: ReactNode;
+  refresher?: Refresher;
+  /** What was searched or filtered for. When it changes, the list goes back to its top. */
+  query?: string | null;
+  ref?: Ref<FlashListRef<Item> | null>;
+}
+
+const idOf = ({ id }: { id: string }) => id;
+
+// Left on, a row that arrives at the top or a cleared filter would leave the list mid-way down.
+const FROM_THE_TOP = { disabled: true };
+
+export function CardList<Item extends { id: string }>(props: Props<Item>) {
+  const { header, refresher, query, ref, ...list } = props;
+  const own = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(ref, () => own.current);
+  useEffect(() => own.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  const color = usePalette().tones.accent.ink;
+  return (
+    <FlashList
+      ref={own}
+      keyExtractor={idOf}
+      ItemSeparatorComponent={ListGap}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      contentContainerStyle={styles.content}
+      tabIndex={0}
+      refreshControl={
+        refresher && (
+          <RefreshControl
+            refreshing={refresher.refreshing}
+            onRefresh={refresher.refresh}
+            tintColor={color}
+          />
+        )
+      }
+      {...list}
+    />
+  );
+}
+
+/** Pulling down can't be done with a mouse or a screen reader. */
+export function RefreshButton({ refreshing, refresh }: Refresher) {
+  return (
+    <IconButton
+      icon={refreshing ? "hourglass-outline" : "refresh"}
+      label="Refresh"
+      disabled={refreshing}
+      onPress={() => refresh()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.sm },
+  content: { paddingBottom: space.xl },
+});

@@ -1,0 +1,110 @@
+// A finished walk: its summary, answers, doors and audit trail, and the ways to pass it on.
+import { allQuestions, formatDateTime, type AuditNames, type WalkDetail } from "@walkthrough/core";
+import { useMemo, useState } from "react";
+import { AuditTrail } from "@/audit/audit-trail";
+import {
+  Chip,
+  ChipRow,
+  DetailHeader,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Screen,
+} from "@/components";
+import { useFacility, useWalkDetail } from "@/data";
+import { AnswerList } from "./answer-list";
+import { DoorList } from "./door-list";
+import { ReportButtons } from "./report-buttons";
+import { WalkSummary, type LoadedWalk } from "./walk-summary";
+
+const PARTS = ["Summary", "Answers", "Doors", "Audit trail"] as const;
+
+export function CompletedWalkScreen({ id }: { id: string }) {
+  const walk = useWalkDetail(id);
+  const { detail, status, reload } = walk;
+  if (detail?.finishedAt) return <FinishedWalk walk={{ ...walk, detail }} />;
+  return (
+    <Screen header={<DetailHeader title="Completed walk" />}>
+      {status === "loading" && <LoadingState title="Loading the walk…" />}
+      {status === "offline" && (
+        <ErrorState
+          title="This walk isn't on this phone"
+          help="Open it once with a connection, and it can be read offline from then on."
+          onRetry={reload}
+        />
+      )}
+      {status === "not_found" && (
+        <EmptyState icon="help" title="Walk not found" help="It may belong to another facility." />
+      )}
+      {status === "ready" && (
+        <EmptyState
+          icon="footsteps-outline"
+          title="This walk isn't finished"
+          help="Its walker can resume it from Home."
+        />
+      )}
+    </Screen>
+  );
+}
+
+function namesIn({ items, doors }: WalkDetail): AuditNames {
+  const texts = new Map(allQuestions(items).map(({ id, text }) => [id, text]));
+  const numbers = new Map(doors.map(({ id, number }) => [id, number]));
+  return { item: (id) => texts.get(id), unit: (id) => numbers.get(id) };
+}
+
+function FinishedWalk({ walk }: { walk: LoadedWalk }) {
+  const { detail, photos } = walk;
+  const { timezone } = useFacility();
+  const [part, setPart] = useState<(typeof PARTS)[number]>("Summary");
+  const names = useMemo(() => namesIn(detail), [detail]);
+  const absent = {
+    Answers: !detail.items.length,
+    Doors: !detail.doors.length && !detail.extraDoors.length,
+  } as Partial<Record<typeof part, boolean>>;
+
+  const header = (
+    <>
+      <DetailHeader
+        title={detail.templateName}
+        subtitle={formatDateTime(detail.finishedAt ?? detail.startedAt, timezone)}
+      />
+      <ChipRow label="Parts of the walk">
+        {PARTS.filter((name) => !absent[name]).map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={name}
+            selected={name === part}
+            onPress={() => setPart(name)}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+  return (
+    <Screen
+      testID="completed-walk"
+      header={header}
+      scroll={part === "Summary"}
+      footer={<ReportButtons walkId={detail.id} />}
+    >
+      {part === "Summary" && <WalkSummary walk={walk} names={names} />}
+      {part === "Answers" && <AnswerList detail={detail} photos={photos} />}
+      {part === "Doors" && <DoorList detail={detail} photos={photos} />}
+      {part === "Audit trail" && (
+        <AuditTrail
+          events={detail.audit}
+          names={names}
+          empty={
+            <EmptyState
+              icon="time-outline"
+              title="No trail on this phone"
+              help="It loads when the server can be reached."
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+// Fetches a walk's report or spreadsheet from the server and opens the share sheet with it.
+import type { ComponentProps } from "react";
+import { reasonOf } from "@/capture/reason";
+import { Button, toast } from "@/components";
+import { useDownloads } from "@/data";
+import { downloadAndShare } from "@/device/share";
+import { useOneAtATime } from "@/forms/use-one-at-a-time";
+
+interface Props extends Omit<ComponentProps<typeof Button>, "label"> {
+  walkId: string;
+  format: "pdf" | "csv";
+}
+
+export function DownloadButton({ walkId, format, ...button }: Props) {
+  const downloads = useDownloads();
+  const { busy, run } = useOneAtATime();
+  const name = format.toUpperCase();
+
+  async function download() {
+    const found = await downloads[format](walkId);
+    if (!found.ok) return toast.error(reasonOf(found));
+    await downloadAndShare(found.value).catch(() =>
+      toast.error(`The ${name} didn't download. Check your connection and try again.`),
+    );
+  }
+
+  return (
+    <Button {...button} label={`Download ${name}`} busy={busy} onPress={() => run(download)} />
+  );
+}

@@ -1,0 +1,34 @@
+// A unit in a list. It is drawn from the unit alone, so a reused row can't show another's state.
+import { formatMoney, isRented, plural, type Unit } from "@walkthrough/core";
+import { ListRow } from "@/components";
+import type { UnitView } from "@/data";
+import { refusalOf, UNIT_LOOKS, unitStatuses } from "./statuses";
+
+export const lateness = ({ daysPastDue }: Unit) =>
+  daysPastDue > 0 ? `${plural(daysPastDue, "day")} late` : null;
+
+export const buildingName = ({ building }: Unit) => building && `Building ${building}`;
+
+interface Props {
+  unit: UnitView;
+  selected?: boolean;
+  onOpen: (id: string) => void;
+}
+
+export function UnitRow({ unit, selected, onOpen }: Props) {
+  const refusal = refusalOf(unit);
+  const about = [unit.sizeLabel, lateness(unit) ?? unit.tenantName ?? buildingName(unit)];
+  return (
+    <ListRow
+      {...UNIT_LOOKS[unit.status]}
+      testID="units-row"
+      title={unit.number}
+      subtitle={about.filter(Boolean).join(" · ")}
+      status={unitStatuses(unit)}
+      error={refusal && `${refusal.title}: ${refusal.reason}`}
+      figure={isRented(unit) || unit.balanceDue ? formatMoney(unit.balanceDue) : undefined}
+      selected={selected}
+      onPress={() => onOpen(unit.id)}
+    />
+  );
+}
