@@ -5,6 +5,7 @@ export * from "./commands";
 export * from "./delinquency";
 export * from "./facilities";
 export * from "./fields";
+export * from "./file-name";
 export * from "./fms-result";
 export * from "./format";
 export * from "./limits";
