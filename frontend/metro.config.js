@@ -1,5 +1,4 @@
 // Expo's bundler settings, plus the WebAssembly file that SQLite needs on the web.
-/* global __dirname */
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);

@@ -1,0 +1,2 @@
+// Sync status.
+export { SyncScreen as default } from "@/session/sync-screen";

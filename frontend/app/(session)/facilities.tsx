@@ -1,0 +1,2 @@
+// The facility picker.
+export { FacilityPickerScreen as default } from "@/session/facility-picker-screen";

@@ -1,0 +1,2 @@
+// Sign-in.
+export { SignInScreen as default } from "@/session/sign-in-screen";

@@ -1,0 +1,63 @@
+// Decides from the session which screens exist: sign-in, the facility picker, or a facility's own.
+import { Stack } from "expo-router";
+import { EmptyState, ErrorState, LoadingState, Screen, toast } from "@/components";
+import { useCurrentFacility, useSession, useSyncEvents } from "@/data";
+import { WelcomeBackScreen } from "./welcome-back-screen";
+
+export function SessionNavigator() {
+  const session = useSession();
+  const facility = useCurrentFacility();
+
+  useSyncEvents(({ kind, message }) =>
+    kind === "unavailable" ? toast.warning(message) : toast.error(message),
+  );
+
+  // These stand in for the navigator and leave the address alone, so a reload keeps its place.
+  switch (session.status) {
+    case "starting":
+      return (
+        <Screen>
+          <LoadingState title="Opening…" />
+        </Screen>
+      );
+    case "other_tab":
+      return (
+        <Screen>
+          <EmptyState
+            icon="copy-outline"
+            tone="info"
+            title="Walkthrough is open in another tab"
+            help="Carry on there, or close that tab and try again here."
+            action={{ label: "Try again", onPress: session.retry }}
+          />
+        </Screen>
+      );
+    case "broken":
+      return (
+        <Screen>
+          <ErrorState
+            title="Walkthrough can't open"
+            help={session.message}
+            onRetry={session.retry}
+          />
+        </Screen>
+      );
+    case "signed_in":
+      if (!session.confirmed) return <WelcomeBackScreen />;
+  }
+
+  const signedIn = session.status === "signed_in";
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={signedIn && facility !== null}>
+        <Stack.Screen name="(facility)" />
+      </Stack.Protected>
+      <Stack.Protected guard={signedIn}>
+        <Stack.Screen name="facilities" />
+      </Stack.Protected>
+      <Stack.Protected guard={!signedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
