@@ -6,13 +6,8 @@ import { WelcomeBackScreen } from "./welcome-back-screen";
 
 export function SessionNavigator() {
   const session = useSession();
-  const facility = useCurrentFacility();
 
-  useSyncEvents(({ kind, message }) =>
-    kind === "unavailable" ? toast.warning(message) : toast.error(message),
-  );
-
-  // These stand in for the navigator and leave the address alone, so a reload keeps its place.
+  // Screens that stand in for the navigator leave the address alone, so a reload keeps its place.
   switch (session.status) {
     case "starting":
       return (
@@ -43,13 +38,23 @@ export function SessionNavigator() {
         </Screen>
       );
     case "signed_in":
-      if (!session.confirmed) return <WelcomeBackScreen />;
+      return session.confirmed ? <SignedIn /> : <WelcomeBackScreen />;
+    default:
+      return <Routes signedIn={false} atFacility={false} />;
   }
+}
 
-  const signedIn = session.status === "signed_in";
+function SignedIn() {
+  useSyncEvents(({ kind, message }) =>
+    kind === "unavailable" ? toast.warning(message) : toast.error(message),
+  );
+  return <Routes signedIn atFacility={useCurrentFacility() !== null} />;
+}
+
+function Routes({ signedIn, atFacility }: { signedIn: boolean; atFacility: boolean }) {
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={signedIn && facility !== null}>
+      <Stack.Protected guard={atFacility}>
         <Stack.Screen name="(facility)" />
       </Stack.Protected>
       <Stack.Protected guard={signedIn}>
