@@ -20,6 +20,8 @@ export const CONTACT_METHOD_NAMES: Record<ContactMethod, string> = {
 
 export const delinquencyActionSchema = z.object({
   id: z.string(),
+  /** The server's order of arrival, in which the FMS gets them. Absent until it has arrived. */
+  seq: z.int().optional(),
   facilityId: z.string(),
   unitId: z.string(),
   rentalRef: z.string(),
