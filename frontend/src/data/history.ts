@@ -2,8 +2,13 @@
 import type { Actor, AuditEvent } from "@walkthrough/core";
 import { useCallback, useEffect, useMemo } from "react";
 import type { Api, WalkFilter } from "@/api/api";
-import { finishedWalksOf, finishTimeOf, matches, rowOf } from "@/sync/views/finished-walks";
-import type { WalkRow } from "@/sync/views/finished-walks";
+import {
+  finishedWalksOf,
+  finishTimeOf,
+  matches,
+  rowOf,
+  type WalkRow,
+} from "@/sync/views/finished-walks";
 import { merged, newestFirst } from "@/sync/views/overlay";
 import { localTrailOf } from "@/sync/views/trail";
 import { useFacility } from "./account";
@@ -59,11 +64,13 @@ export function useUnitTrail(unitId: string): Paged<AuditEvent> {
   const verdicts = useView((store, facilityId) => store.site(facilityId)?.records.action.byId);
   const pages = usePages(
     useCallback((api: Api, cursor: string | null) => api.unitTrail(unitId, cursor), [unitId]),
-    useMemo(() => [local, verdicts], [local, verdicts]),
+    useMemo(() => ({ local, verdicts }), [local, verdicts]),
   );
   const items = useMemo(() => {
     const logged = new Set(pages.items.map(({ id }) => id));
-    return [...local.filter(({ id }) => !logged.has(id)), ...pages.items];
-  }, [local, pages.items]);
+    // A line that has left the queue stays on screen until the page that holds it has come.
+    const own = merged(local, pages.loadedFor?.local ?? [], local);
+    return [...own.filter(({ id }) => !logged.has(id)), ...pages.items];
+  }, [local, pages.items, pages.loadedFor]);
   return { ...pages, items };
 }

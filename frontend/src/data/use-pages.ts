@@ -16,8 +16,9 @@ export interface Paged<Item> {
 
 type Fetcher<Item> = (api: Api, cursor: string | null) => Promise<Page<Item>>;
 
-interface Loaded<Item> extends Page<Item> {
+interface Loaded<Item, Version> extends Page<Item> {
   by: Fetcher<Item>;
+  version: Version | undefined;
   failed: boolean;
 }
 
@@ -30,10 +31,13 @@ export function useIsCutOff(): boolean {
 }
 
 /** Starts afresh when `fetchPage` changes. A new `version` reloads it, keeping what is shown. */
-export function usePages<Item>(fetchPage: Fetcher<Item>, version?: unknown): Paged<Item> {
+export function usePages<Item, Version>(
+  fetchPage: Fetcher<Item>,
+  version?: Version,
+): Paged<Item> & { loadedFor: Version | undefined } {
   const { link } = useEngine();
   const isCutOff = useIsCutOff();
-  const [last, setLoaded] = useState<Loaded<Item>>();
+  const [last, setLoaded] = useState<Loaded<Item, Version>>();
   const latest = useRef<{ cursor: string | null } | null>(null);
 
   const load = useCallback(
@@ -45,16 +49,16 @@ export function usePages<Item>(fetchPage: Fetcher<Item>, version?: unknown): Pag
       latest.current = null;
       setLoaded((before) => {
         const kept = before?.by === fetchPage ? before : { items: [], nextCursor: null };
-        if (!page) return { ...kept, by: fetchPage, failed: true };
+        if (!page) return { ...kept, by: fetchPage, version, failed: true };
         const items = cursor ? [...kept.items, ...page.items] : page.items;
-        return { ...page, items, by: fetchPage, failed: false };
+        return { ...page, items, by: fetchPage, version, failed: false };
       });
     },
-    [link, fetchPage],
+    [link, fetchPage, version],
   );
 
   const reload = useCallback(() => load(null), [load]);
-  useEffect(() => void reload(), [reload, version, isCutOff]);
+  useEffect(() => void reload(), [reload, isCutOff]);
 
   const loaded = last?.by === fetchPage ? last : undefined;
   const cursor = loaded?.nextCursor ?? null;
@@ -64,5 +68,6 @@ export function usePages<Item>(fetchPage: Fetcher<Item>, version?: unknown): Pag
     hasMore: cursor !== null,
     loadMore: useCallback(() => void (cursor && load(cursor)), [cursor, load]),
     reload,
+    loadedFor: loaded?.version,
   };
 }

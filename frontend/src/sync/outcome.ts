@@ -15,9 +15,9 @@ export function valid<Value>(checked: Checked<Value>): Value {
   return checked.value;
 }
 
-/** The network failing is expected. Anything else is left where a developer will see it. */
+/** A refusal and a failed request are expected. Anything else is left where a developer will see it. */
 export function logFault(error: unknown): void {
-  if (!(error instanceof ApiError)) console.warn(error);
+  if (!(error instanceof ApiError || error instanceof Refusal)) console.warn(error);
 }
 
 const NOT_SAVED = "This was not saved. The device may be out of storage: free some and try again.";

@@ -84,7 +84,10 @@ function applyElsewhere(world: World, command: Command, user: User, facility: Fa
     case "task.complete":
       return world.put("task", { ...core.completeTask(task(), command, user), fmsResult });
     case "delinquency.act":
-      return world.put("action", core.delinquencyActionFrom(command, facility.id, user));
+      return world.put("action", {
+        ...core.delinquencyActionFrom(command, facility.id, user),
+        seq: world.commands.length + 1,
+      });
     case "hold.set":
     case "hold.clear": {
       const { tenantRef } = found(world.units.find((unit) => unit.id === data.unitId));

@@ -1,7 +1,7 @@
 // Renders the app's real routes for a screen test: signed in, on the stand-in and on real SQLite.
 import path from "node:path";
 import type { CommandInput, CommandType } from "@walkthrough/core";
-import { act, renderRouter, screen } from "expo-router/testing-library";
+import { act, renderRouter, screen, type MockContextConfig } from "expo-router/testing-library";
 import { StandIn, type Login } from "@/api/testing/stand-in";
 import type { Session } from "@/auth/session";
 import { createTestDisk } from "@/db/testing/sql-js";
@@ -15,7 +15,7 @@ type Submit = <Type extends CommandType>(
   data: CommandInput<Type>,
 ) => ReturnType<typeof submit<Type>>;
 
-interface Options {
+export interface Options {
   as?: Login;
   /** False starts at Sign-in, with `as` at the keyboard. */
   signedIn?: boolean;
@@ -38,7 +38,8 @@ const started = (session: Session) =>
     session.changed.subscribe(() => session.state.status !== "starting" && resolve()),
   );
 
-export async function renderApp(options: Options = {}) {
+/** `routes` are the app's own, unless a test of the hooks brings some. */
+export async function renderApp(options: Options = {}, routes: MockContextConfig = ROUTES) {
   const { as = "manager", signedIn = true, url = "/", prepare } = options;
   jest.useRealTimers();
   const disk = await createTestDisk();
@@ -63,7 +64,7 @@ export async function renderApp(options: Options = {}) {
     await started(session);
   };
   const draw = async (initialUrl: string) => {
-    renderRouter(ROUTES, { initialUrl });
+    renderRouter(routes, { initialUrl });
     await act(async () => undefined);
   };
   const engine = () => {

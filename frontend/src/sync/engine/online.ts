@@ -1,7 +1,7 @@
 // What a screen asks the server for directly, because only the server can do it.
 import {
   check,
-  dayInZone,
+  fileStem,
   templateDraftSchema,
   walkSummarySchema,
   type Checked,
@@ -66,17 +66,17 @@ const MIME_TYPES = { pdf: "application/pdf", csv: "text/csv" };
 
 export function downloadOf(store: Store, link: Link, walkId: string, kind: "pdf" | "csv") {
   return outcomeOf(async () => {
-    const isMissing = (entry: Parameters<typeof isUnsent>[0]) =>
-      entry.command.type === "walk.finish" && isUnsent(entry);
-    if (store.queue.withKey(walkId).some(isMissing)) {
+    const unsent = store.queue.withKey(walkId).filter(isUnsent);
+    if (unsent.some(({ command }) => command.type === "walk.finish")) {
       throw refusal("This walk has not reached the server yet. Connect and try again.");
     }
     const walk = await link.call((api) => api.walk(walkId));
     const report = kind === "pdf" && (await link.call((api) => api.makeReport(walkId)));
-    const { name, timezone } = authorize(store, walk.facilityId, "reviewWalks");
+    const facility = authorize(store, walk.facilityId, "reviewWalks");
+    const stem = fileStem(facility, { ...walk, finishedAt: finishTimeOf(walk) });
     return {
       ...link.address(report ? `/reports/${report.id}/pdf` : `/walks/${walkId}/csv`),
-      fileName: `${name} ${dayInZone(finishTimeOf(walk), timezone)} ${walk.templateName}.${kind}`,
+      fileName: report ? `${stem}_r${report.revision}.pdf` : `${stem}.csv`,
       mimeType: MIME_TYPES[kind],
     };
   });

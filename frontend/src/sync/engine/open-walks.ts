@@ -1,29 +1,11 @@
 // Brings in the user's unfinished walks from the server, to carry on what another phone began.
-import { isWalkCommand, type Command, type OpenWalk } from "@walkthrough/core";
-import type { Write } from "../../db/database";
 import { forgetWalk } from "../actions/forget-walk";
 import { isQueued, isUnsent, type Entry } from "../store/queue";
 import type { Store } from "../store/store";
 import { pendingUploadsOf } from "../views/photos";
 import { openWalkIdsOf } from "../views/walks";
+import { adoptCommands } from "./adopt";
 import type { Link } from "./link";
-
-const isFolded = (command: Command) => command.type === "walk.start" || isWalkCommand(command);
-
-const idsOf = (commands: Command[]) => commands.map(({ id }) => id).join();
-
-/** The server's order replaces ours. What it has rejected stays, to be retried or discarded. */
-function adopt(store: Store, walkId: string, { template, commands }: OpenWalk): Write[] {
-  const { queue } = store;
-  const theirs = commands.filter(isFolded);
-  const ours = queue.withKey(walkId).filter((entry) => !isUnsent(entry) && isFolded(entry.command));
-  if (idsOf(theirs) === idsOf(ours.map(({ command }) => command))) return [];
-  return [
-    queue.remove(ours),
-    queue.put(theirs.map((command) => queue.entryFor(command, template.facilityId, "applied"))),
-    store.walkTemplates.edit([[walkId, template]]),
-  ];
-}
 
 export async function refreshOpenWalks(store: Store, link: Link, facilityId: string) {
   const { queue } = store;
@@ -42,7 +24,12 @@ export async function refreshOpenWalks(store: Store, link: Link, facilityId: str
     !queue.withKey(walkId).some(isUnsent) && pendingUploadsOf(store, walkId) === 0;
 
   await store.commit(() => [
-    ...[...open].flatMap(([id, walk]) => (isStill(id) ? adopt(store, id, walk) : [])),
+    ...[...open]
+      .filter(([id]) => isStill(id))
+      .flatMap(([id, { template, commands }]) => [
+        ...adoptCommands(store, id, facilityId, commands),
+        store.walkTemplates.edit([[id, template]]),
+      ]),
     ...openWalkIdsOf(store, facilityId)
       .filter((id) => !open.has(id) && isStill(id) && isAllSent(id))
       .flatMap((id) => forgetWalk(store, id)),

@@ -1,23 +1,18 @@
 // Gives storage back. Nothing goes that the server has not confirmed.
 import { can } from "@walkthrough/core";
-import { failedWith } from "../../api/api";
 import { forgetWalk } from "../actions/forget-walk";
 import { deleteFiles } from "../actions/photos";
 import { DAY_MS, isOlderThan } from "../device";
 import type { LocalPhoto, Store } from "../store/store";
 import { awaitsUpload, pendingUploadsOf } from "../views/photos";
 import { foldedWalk } from "../views/walks";
-import type { Link } from "./link";
-import { archiveWalk } from "./online";
 
-/** A finished walk's commands are read at every cold start, so they soon give way to a copy. */
-const COMMAND_LIFE_MS = DAY_MS;
 const PHOTO_LIFE_MS = 7 * DAY_MS;
 
 const isSettled = (store: Store, key: string) =>
   store.queue.withKey(key).every(({ status }) => status === "settled");
 
-const isConfirmed = (store: Store, walkId: string) =>
+export const isConfirmed = (store: Store, walkId: string) =>
   isSettled(store, walkId) && pendingUploadsOf(store, walkId) === 0;
 
 const mayRead = (store: Store, facilityId: string, action: "view" | "reviewWalks") =>
@@ -58,21 +53,4 @@ export async function prune(store: Store, isShortOfSpace: boolean): Promise<void
     ];
   });
   await deleteFiles(store, spent);
-}
-
-/** Swaps the commands of each old walk for the server's account of it. */
-export async function archiveOldWalks(store: Store, link: Link): Promise<void> {
-  for (const id of store.walkTemplates.byId.keys()) {
-    const finishedAt = foldedWalk(store, id)?.finish?.at;
-    if (!finishedAt || !isOlderThan(store.device.clock, finishedAt, COMMAND_LIFE_MS)) continue;
-    if (!isConfirmed(store, id)) continue;
-    try {
-      await archiveWalk(store, await link.call((api) => api.walk(id)));
-    } catch (error) {
-      // A server that denies having the walk leaves the phone with the only copy.
-      if (failedWith(error, "refused")) continue;
-      throw error;
-    }
-    await store.commit(() => (isConfirmed(store, id) ? forgetWalk(store, id) : []));
-  }
 }

@@ -5,10 +5,10 @@ import { isOlderThan } from "../device";
 import { logFault } from "../outcome";
 import { Signal } from "../signal";
 import type { Store } from "../store/store";
+import { closeFinishedWalks } from "./close-walks";
 import { Lane, type Pause } from "./lane";
 import type { Link } from "./link";
 import { refreshOpenWalks } from "./open-walks";
-import { archiveOldWalks } from "./prune";
 import { refreshAccount } from "./refresh-account";
 import { refreshSite } from "./refresh-site";
 import { awaitingAccount, awaitingSite } from "./settle";
@@ -76,7 +76,7 @@ export class Refresher {
       }
     }
     if (hasFailures) return "back_off";
-    await archiveOldWalks(store, link);
+    await closeFinishedWalks(store, link);
 
     this.pollMs = Math.min(this.pollMs * 1.5, this.isAnyPending() ? POLL_MS.pending : POLL_MS.idle);
     return this.pollMs;

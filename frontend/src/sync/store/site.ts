@@ -1,6 +1,12 @@
 // The phone's copy of one facility, just as the server last gave it. Unsent work is never in here.
-import type { Change, Changes, FmsStatus, Template, WalkDetail } from "@walkthrough/core";
-import type { WalkSummary } from "@walkthrough/core";
+import type {
+  Change,
+  Changes,
+  FmsStatus,
+  Template,
+  WalkDetail,
+  WalkSummary,
+} from "@walkthrough/core";
 import type { UnitList } from "../../api/api";
 import type { Database, Write } from "../../db/database";
 import { readDocument, Shelf, shelfStatements, Slots, type Edit } from "../../db/shelf";

@@ -6,6 +6,7 @@ import type { Database, Write } from "../../db/database";
 import { serial } from "../../db/serial";
 import { Shelf, Slots } from "../../db/shelf";
 import type { Device } from "../device";
+import { refusal } from "../outcome";
 import { Signal } from "../signal";
 import { Drafts } from "./drafts";
 import { isOutstanding, Queue } from "./queue";
@@ -127,7 +128,7 @@ export class Store {
   /** One transaction. `plan` sees every earlier commit, and can throw to write nothing. */
   commit(plan: () => Write[]): Promise<void> {
     return this.inTurn(async () => {
-      if (this.closed) throw new Error("This store's owner has signed out.");
+      if (this.closed) throw refusal("This was not saved, because you have signed out.");
       const writes = plan();
       const statements = writes.flatMap((write) => write.statements);
       if (statements.length === 0) return;

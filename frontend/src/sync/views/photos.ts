@@ -40,7 +40,12 @@ export function photosOf(store: Store, facilityId: string): PhotoView[] {
     for (const { command } of entries.filter(isOutstanding)) {
       if (command.type === "photo.remove") removed.add(command.data.photoId);
     }
-    const local = store.photos.all().filter((photo) => photo.facilityId === facilityId);
+    // An upload can have got through before the file went missing.
+    const isRecovered = ({ id, state }: Photo) =>
+      state === "lost" && downloaded?.get(id)?.remoteKey;
+    const local = store.photos
+      .all()
+      .filter((one) => one.facilityId === facilityId && !isRecovered(one));
     const photos = merged(
       remote.map(viewOfRemote),
       local.map((photo) => viewOfLocal(store, photo)),

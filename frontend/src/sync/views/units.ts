@@ -28,7 +28,10 @@ export function actionsOf(store: Store, facilityId: string): DelinquencyAction[]
       if (isOutstanding(entry)) waiting.unshift(action);
       else past.push({ ...action, ...verdictOf(entry) });
     }
-    return [...waiting, ...newestFirst(past, ({ createdAt }) => createdAt)];
+    // The FMS gets them in the server's order. What it refused to queue has no place in that.
+    const inOrder = newestFirst(past, ({ createdAt }) => createdAt);
+    const received = inOrder.filter(({ seq }) => seq).sort((a, b) => b.seq! - a.seq!);
+    return [...waiting, ...inOrder.map((action) => (action.seq ? received.shift()! : action))];
   });
 }
 
