@@ -1,13 +1,14 @@
 // Writes one note, typed or dictated. Closing it keeps the text for later; only Discard drops it.
 import { LIMITS } from "@walkthrough/core";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 import { askToDiscard, Banner, Button, IconButton, Row, Sheet, TextField } from "@/components";
-import { useFacility } from "@/data";
+import { useFacility, useSubmit } from "@/data";
 import { useDictation } from "@/device/dictation";
-import { useCommand } from "@/forms/use-command";
+import { useOneAtATime } from "@/forms/use-one-at-a-time";
 import { useNoteDraft } from "./note-drafts";
 import { PermissionNotice } from "./permission-notice";
+import { reasonOf } from "./reason";
 import type { Subject } from "./subject";
 
 const SPEECH_PROBLEMS = {
@@ -31,12 +32,14 @@ interface Props {
 
 export function NoteComposer({ subject, title, dictate, notice, onClose }: Props) {
   const facilityId = useFacility().id;
-  const form = useCommand(["text"]);
-  const { draft, latest, keep } = useNoteDraft(subject);
+  const submit = useSubmit();
+  const { run } = useOneAtATime();
+  const [error, setError] = useState<string>();
+  const { draft, latest, keep, dropOnSave } = useNoteDraft(subject);
 
   function write(text: string, dictated = latest()?.dictated ?? false) {
     keep({ subject, title, text, dictated, open: true });
-    form.clearError("text");
+    setError(undefined);
   }
 
   const dictation = useDictation((phrase) => write(joined(latest()?.text ?? "", phrase), true));
@@ -70,9 +73,9 @@ export function NoteComposer({ subject, title, dictate, notice, onClose }: Props
     dictation.stop();
     const { text = "", dictated = false } = latest() ?? {};
     const source = dictated ? "dictated" : "typed";
-    if (!(await form.send("note.add", { facilityId, ...subject, text, source }))) return;
-    keep(null);
-    onClose();
+    const saved = await submit("note.add", { facilityId, ...subject, text, source }, dropOnSave());
+    if (saved.ok) onClose();
+    else setError(reasonOf(saved));
   }
 
   const footer = (
@@ -86,7 +89,7 @@ export function NoteComposer({ subject, title, dictate, notice, onClose }: Props
         label={listening ? "Stop" : "Dictate"}
         onPress={listening ? dictation.stop : dictation.start}
       />
-      <Button label="Save note" onPress={save} style={styles.save} />
+      <Button label="Save note" onPress={() => run(save)} style={styles.save} />
     </Row>
   );
   return (
@@ -99,7 +102,7 @@ export function NoteComposer({ subject, title, dictate, notice, onClose }: Props
         value={shown}
         onChangeText={edit}
         limit={LIMITS.noteLength}
-        error={form.errorOf("text") ?? form.failure}
+        error={error}
       />
       {listening && <Banner tone="accent" icon="mic" title="Listening…" />}
       {problem === "denied" && <PermissionNotice device="Microphone" />}

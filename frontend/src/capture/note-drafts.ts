@@ -27,14 +27,20 @@ export function useNoteDraft(subject: Subject) {
   /** Dictation can hand over two phrases between renders, so edits start from what is stored. */
   const latest = (): NoteDraft | undefined => drafts.read<Shelf>(key)?.[name];
 
-  function keep(draft: NoteDraft | null) {
+  function shelfWith(draft: NoteDraft | null): Shelf {
     const next = { ...drafts.read<Shelf>(key) };
     if (draft?.text) next[name] = draft;
     else delete next[name];
-    drafts.write(key, next);
+    return next;
   }
 
-  return { draft: shelf[name] as NoteDraft | undefined, latest, keep };
+  return {
+    draft: shelf[name] as NoteDraft | undefined,
+    latest,
+    keep: (draft: NoteDraft | null) => drafts.write(key, shelfWith(draft)),
+    /** Drops the draft in the note's own transaction, so that a kill can't leave both. */
+    dropOnSave: () => ({ drafts: { [key]: shelfWith(null) } }),
+  };
 }
 
 /** Reads on demand, so that typing doesn't redraw the walk. */

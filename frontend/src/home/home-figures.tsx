@@ -22,7 +22,9 @@ export function HomeFigures() {
         figure={loaded ? formatCount(shutOut.length) : "—"}
         caption={shutOut.length > 0 ? why : calm}
         tone={shutOut.length > 0 ? "danger" : "neutral"}
-        onPress={() => (seesQueue ? router.push("/delinquency") : openTab("/units"))}
+        onPress={() =>
+          seesQueue ? router.push("/delinquency") : openTab("/units?status=overlocked")
+        }
       />
       {seesFindings && (
         <FigureCard

@@ -104,7 +104,11 @@ export function JumpSheet({ walk, heading, onHeading, onClose }: Props) {
         <Chip label="Reverse order" icon="swap-vertical" selected={reversed} onPress={turnRound} />
       </Row>
       {listed.length > 0 ? (
-        <CardList key={`${search}/${uncheckedOnly}/${reversed}`} data={listed} renderItem={door} />
+        <CardList
+          query={`${search}/${uncheckedOnly}/${reversed}`}
+          data={listed}
+          renderItem={door}
+        />
       ) : (
         <EmptyState
           icon={search ? "search" : "checkmark-done"}
