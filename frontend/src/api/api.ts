@@ -36,6 +36,7 @@ export type PhotoUpload = Pick<Photo, "id" | "walkId" | "unitId" | "itemId" | "n
 
 /** Every call goes under the one token that it was made with, and fails with an `ApiError`. */
 export interface Api {
+  /** Resolves if the server, its database and its file store all answer. */
   health(): Promise<void>;
   startSignIn(request: { redirectUri: string; codeChallenge: string }): Promise<{ url: string }>;
   finishSignIn(request: { code: string; state: string; codeVerifier: string }): Promise<string>;

@@ -48,7 +48,7 @@ export function createHttpApi(settings: CreateAxiosDefaults, token: string | nul
   }
 
   return {
-    health: async () => void (await get<{ status: string }>("/health", "status")),
+    health: async () => void (await get<{ status: string }>("/ready", "status")),
     startSignIn: (data) => post("/auth/sso/start", "url", { data }),
     finishSignIn: async (data) =>
       (await post<{ token: string }>("/auth/sso/callback", "token", { data })).token,

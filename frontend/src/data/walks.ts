@@ -6,7 +6,7 @@ import { archiveWalk, downloadOf } from "@/sync/engine/online";
 import { logFault } from "@/sync/outcome";
 import { isUnsent } from "@/sync/store/queue";
 import type { Store } from "@/sync/store/store";
-import { walkDetailOf } from "@/sync/views/walk-detail";
+import { knownOfWalk, walkDetailOf } from "@/sync/views/walk-detail";
 import { liveWalk, openWalkIdsOf, openWalksOf } from "@/sync/views/walks";
 import { useFacility } from "./account";
 import { useEngine, useView } from "./session";
@@ -69,7 +69,9 @@ function useFetchedWalk(id: string) {
 /** Shows what the phone has at once, then what the server says, and follows the report. */
 export function useWalkDetail(id: string) {
   const { detail: fetched, failure, reload } = useFetchedWalk(id);
-  const view = useView((store, facilityId) => walkDetailOf(store, facilityId, id, fetched));
+  const { store } = useEngine();
+  const known = useView((_, facilityId) => knownOfWalk(store, facilityId, id));
+  const view = useMemo(() => walkDetailOf(store, known, fetched), [store, known, fetched]);
   return useMemo(() => {
     const status = view.detail ? ("ready" as const) : (failure ?? ("loading" as const));
     return { ...view, status, reload };

@@ -20,7 +20,7 @@ export class Lane {
     private readonly work: () => Promise<Pause>,
   ) {}
 
-  /** Never puts off a run that is already due sooner, so steady tapping can't starve the lane. */
+  /** Asking again does not restart the wait, so steady tapping can't starve the lane. */
   within(ms: number): void {
     if (this.stopped || (this.timer && this.timer.ms <= ms)) return;
     this.cancelTimer();

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
+import { DAY_MS } from "../device";
 import { idle } from "../testing/manual-clock";
-import { onSite, SECOND } from "../testing/on-site";
+import { MINUTE, onSite, SECOND } from "../testing/on-site";
 import { attentionOf } from "../views/unsent";
 
 async function twoPhones() {
@@ -62,5 +63,26 @@ describe("one walker on two phones", () => {
     expect([first.walk(walkId), second.walk(walkId)]).toEqual([undefined, undefined]);
     expect(third.walk(walkId).walk.answers.size).toBe(1);
     expect(attentionOf(third.phone.store)).toMatchObject([{ reason: "This walk was discarded" }]);
+  });
+});
+
+describe("a server restored from a backup", () => {
+  it.each([0, 2])("is sent again what it lost of a walk, having kept %i commands", async (kept) => {
+    const { phone, server, clock, answeredWalk, photo, walk } = await onSite();
+    const [open, finished] = [await answeredWalk(), await answeredWalk()];
+    await photo({ walkId: finished });
+    await phone.save("walk.finish", { walkId: finished });
+    await clock.advance(MINUTE);
+    const before = [open, finished].map((id) => walk(id).walk);
+
+    const sent = server.commands.splice(0);
+    server.walks.clear();
+    server.audit.length = server.feed.length = 0;
+    server.apply([...sent.slice(0, kept), ...sent.slice(4, 4 + kept)], server.users.manager);
+    clock.shift(2 * DAY_MS);
+    await clock.advance(2 * MINUTE);
+
+    expect([open, finished].map((id) => server.walks.get(id)?.walk)).toEqual(before);
+    expect(server.summary(finished).state).toBe("synced");
   });
 });

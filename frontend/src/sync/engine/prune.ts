@@ -15,7 +15,7 @@ const isSettled = (store: Store, key: string) =>
 export const isConfirmed = (store: Store, walkId: string) =>
   isSettled(store, walkId) && pendingUploadsOf(store, walkId) === 0;
 
-const mayRead = (store: Store, facilityId: string, action: "view" | "reviewWalks") =>
+export const mayRead = (store: Store, facilityId: string, action: "view" | "reviewWalks") =>
   store.facilities.some((one) => one.id === facilityId && can(store.user, one, action));
 
 const isDiscarded = (store: Store, walkId: string) =>

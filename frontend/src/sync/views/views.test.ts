@@ -5,7 +5,7 @@ import { facilityOf } from "./facilities";
 import { openFindingsOf } from "./findings";
 import { finishedWalksOf } from "./finished-walks";
 import { tasksOf } from "./tasks";
-import { walkDetailOf } from "./walk-detail";
+import { knownOfWalk, walkDetailOf } from "./walk-detail";
 
 describe("unsent work, laid over the server's records", () => {
   it("opens, closes and reopens findings offline just as the server then does", async () => {
@@ -80,7 +80,8 @@ describe("unsent work, laid over the server's records", () => {
     const walkId = await answeredWalk();
     await photo({ walkId });
     await phone.save("walk.finish", { walkId });
-    const { detail } = walkDetailOf(phone.store, "north", walkId, undefined);
+    const known = () => knownOfWalk(phone.store, "north", walkId);
+    const { detail } = walkDetailOf(phone.store, known());
     expect(detail?.audit.map(({ receivedAt }) => receivedAt)).toEqual(Array(5).fill(null));
     expect(finishedWalksOf(phone.store, "north")).toMatchObject([
       { state: "completed", unsentRecords: 5, pendingUploads: 1 },
@@ -90,7 +91,7 @@ describe("unsent work, laid over the server's records", () => {
     const fetched = server.detail(walkId);
     expect(detail).toMatchObject({ answers: fetched.answers, tally: fetched.tally });
     await phone.save("note.add", { facilityId: "north", walkId, text: "Oops", source: "typed" });
-    const corrected = walkDetailOf(phone.store, "north", walkId, fetched).detail;
+    const corrected = walkDetailOf(phone.store, known(), fetched).detail;
     expect(corrected?.notes).toMatchObject([{ text: "Oops", correction: true }]);
     expect(corrected?.audit.filter(({ receivedAt }) => !receivedAt)).toHaveLength(1);
   });

@@ -21,7 +21,7 @@ export interface WalkDetailView {
   emailWaiting: boolean;
 }
 
-function fromCommands(store: Store, live: LiveWalk): WalkDetail {
+function fromCommands(store: Store, live: LiveWalk, { findings, report }: Known): WalkDetail {
   const { walk } = live;
   const { id, facilityId } = walk;
   const units = unitsById(store, facilityId);
@@ -34,7 +34,7 @@ function fromCommands(store: Store, live: LiveWalk): WalkDetail {
   const entries = store.queue.withKey(id).filter((entry) => !isRejected(entry));
   return {
     ...summaryOf(live, store.user),
-    report: store.site(facilityId)?.records.walk.byId.get(id)?.report ?? null,
+    report,
     items: [...walk.items],
     answers: standingAnswers(walk),
     doors: [...new Set([...own, ...mentioned])].map((unitId) => {
@@ -43,7 +43,7 @@ function fromCommands(store: Store, live: LiveWalk): WalkDetail {
     }),
     unitChecks,
     extraDoors: [...walk.extraDoors],
-    findings: findingsOf(store, facilityId).filter(({ checkIds, resolution }) =>
+    findings: findings.filter(({ checkIds, resolution }) =>
       [...checkIds, resolution?.checkId ?? ""].some((checkId) => sightings.has(checkId)),
     ),
     uncheckedReason: walk.finish?.uncheckedReason || null,
@@ -56,46 +56,50 @@ function fromCommands(store: Store, live: LiveWalk): WalkDetail {
   };
 }
 
-export function walkDetailOf(
-  store: Store,
-  facilityId: string,
-  walkId: string,
-  fetched: WalkDetail | undefined,
-): WalkDetailView {
-  const live = liveWalk(store, walkId);
-  const entries = store.queue.withKey(walkId);
-  const taken = photosOfWalk(store, facilityId, walkId);
-  const notes = notesOf(store, facilityId);
-  const tasks = tasksOf(store, facilityId);
-  const actions = actionsOf(store, facilityId);
-  const summary = store.site(facilityId)?.records.walk.byId.get(walkId);
-  const inputs = [fetched, summary, live, entries, taken, notes, tasks, actions];
+/** All that the phone knows of a walk without asking. */
+export function knownOfWalk(store: Store, facilityId: string, walkId: string) {
+  const known = {
+    walkId,
+    live: liveWalk(store, walkId),
+    entries: store.queue.withKey(walkId),
+    taken: photosOfWalk(store, facilityId, walkId),
+    notes: notesOf(store, facilityId),
+    tasks: tasksOf(store, facilityId),
+    actions: actionsOf(store, facilityId),
+    findings: findingsOf(store, facilityId),
+    report: store.site(facilityId)?.records.walk.byId.get(walkId)?.report ?? null,
+  };
+  return store.derive(`known ${walkId}`, Object.values(known), () => known);
+}
 
-  return store.derive(`detail ${walkId}`, [...inputs, findingsOf(store, facilityId)], () => {
-    const base = live && (!fetched || isUnfinished(fetched)) ? fromCommands(store, live) : fetched;
-    const remote = base?.photos.filter(({ state }) => state !== "removed") ?? [];
-    const photos = merged(remote.map(viewOfRemote), taken);
-    const outstanding = entries.filter(isOutstanding);
-    const logged = new Set(base?.audit.map(({ id }) => id));
-    const unlogged = outstanding.filter(({ command }) => !logged.has(command.id));
-    const ofWalk = <Item extends { walkId: string | null }>(items: Item[]) =>
-      items.filter((item) => item.walkId === walkId);
+type Known = ReturnType<typeof knownOfWalk>;
 
-    const detail = base && {
-      ...base,
-      state: live?.state ?? base.state,
-      photos,
-      notes: merged(base.notes, ofWalk(notes).reverse()),
-      tasks: merged(base.tasks, ofWalk(tasks)),
-      actions: merged(base.actions, ofWalk(actions).reverse()).filter((a) => a.type !== "contact"),
-      audit: [...base.audit, ...unlogged.map((entry) => eventOf(entry, "walk", store.user))],
-    };
-    return {
-      detail: detail ?? null,
-      photos,
-      unsentRecords: entries.filter(isUnsent).length,
-      pendingUploads: pendingUploadsOf(store, walkId),
-      emailWaiting: outstanding.some(({ command }) => command.type === "report.email"),
-    };
-  });
+export function walkDetailOf(store: Store, known: Known, fetched?: WalkDetail): WalkDetailView {
+  const { walkId, live, entries, taken, notes, tasks, actions } = known;
+  const base =
+    live && (!fetched || isUnfinished(fetched)) ? fromCommands(store, live, known) : fetched;
+  const remote = base?.photos.filter(({ state }) => state !== "removed") ?? [];
+  const photos = merged(remote.map(viewOfRemote), taken);
+  const outstanding = entries.filter(isOutstanding);
+  const logged = new Set(base?.audit.map(({ id }) => id));
+  const unlogged = outstanding.filter(({ command }) => !logged.has(command.id));
+  const ofWalk = <Item extends { walkId: string | null }>(items: Item[]) =>
+    items.filter((item) => item.walkId === walkId);
+
+  const detail = base && {
+    ...base,
+    state: live?.state ?? base.state,
+    photos,
+    notes: merged(base.notes, ofWalk(notes).reverse()),
+    tasks: merged(base.tasks, ofWalk(tasks)),
+    actions: merged(base.actions, ofWalk(actions).reverse()).filter((a) => a.type !== "contact"),
+    audit: [...base.audit, ...unlogged.map((entry) => eventOf(entry, "walk", store.user))],
+  };
+  return {
+    detail: detail ?? null,
+    photos,
+    unsentRecords: entries.filter(isUnsent).length,
+    pendingUploads: pendingUploadsOf(store, walkId),
+    emailWaiting: outstanding.some(({ command }) => command.type === "report.email"),
+  };
 }
