@@ -1,6 +1,6 @@
 // The steps of a walk, as a person takes them.
 import { formatCount } from "@walkthrough/core";
-import type { BrowserContext } from "playwright-core";
+import type { BrowserContext, Page } from "playwright-core";
 import type { Phone } from "./phone";
 
 const SETTLING = '[role="group"][aria-disabled="true"]';
@@ -20,8 +20,11 @@ export const showChecklist = (phone: Phone) => phone.tap(/^Checklist /, "tab");
 /** Taps one of the keys that ignore a double tap, and waits until it is saved and they are live. */
 export async function press(phone: Phone, name: string) {
   await phone.tap(name);
-  await phone.page.waitForFunction(`!document.querySelector('${SETTLING}')`);
+  await keysLive(phone);
 }
+
+export const keysLive = (phone: Phone) =>
+  phone.page.waitForFunction(`!document.querySelector('${SETTLING}')`);
 
 /** A Pass or N/A moves on by itself. A Fail stays for its note or photo, until `nextItem`. */
 export const answer = (phone: Phone, result: "Pass" | "Fail" | "N/A") => press(phone, result);
@@ -52,6 +55,14 @@ export async function takePhotos(phone: Phone, count = 1) {
 
 export const doorNumber = (phone: Phone) => phone.page.getByTestId("door-number").innerText();
 
+const instructionOn = (phone: Phone) => phone.page.getByTestId("door-instruction").innerText();
+
+const usualKeyFor = (instruction: string) =>
+  instruction === "Remove the overlock" ? "Overlock on" : "As expected";
+
+export const usualKey = async (phone: Phone) =>
+  phone.control(usualKeyFor(await instructionOn(phone)));
+
 /**
  * Walks `count` doors with one tap each, and gives the key pressed at each door number. `choose`
  * may name another key. A door whose overlock must come off is otherwise seen with "Overlock on".
@@ -64,9 +75,8 @@ export async function checkDoors(
   const pressed = new Map<string, string>();
   for (let walked = 0; walked < count; walked++) {
     const number = await doorNumber(phone);
-    const instruction = await phone.page.getByTestId("door-instruction").innerText();
-    const usual = instruction === "Remove the overlock" ? "Overlock on" : "As expected";
-    const key = choose({ number, instruction }) ?? usual;
+    const instruction = await instructionOn(phone);
+    const key = choose({ number, instruction }) ?? usualKeyFor(instruction);
     await press(phone, key);
     pressed.set(number, key);
   }
@@ -87,8 +97,8 @@ export async function finishWalk(phone: Phone, uncheckedReason?: string) {
  * For `prepare`, on long walks. Runs the quarter second in which a double tap is ignored at once.
  * Moving the whole clock on by that much at every door would also make it minutes wrong.
  */
-export const withoutTapPause = (context: BrowserContext) =>
-  context.addInitScript(`{
+export const withoutTapPause = (target: BrowserContext | Page) =>
+  target.addInitScript(`{
     const wait = setTimeout;
     globalThis.setTimeout = (run, ms, ...rest) => wait(run, ms === 250 ? 0 : ms, ...rest);
   }`);

@@ -4,11 +4,10 @@ import { StyleSheet } from "react-native";
 import { Brand, Chip, Row, Screen } from "@/components";
 import { useAccess, useFacility } from "@/data";
 import { SyncCapsule } from "@/session/sync-capsule";
-import { OpenWalkCards } from "@/walks/open-walk-cards";
-import { StartWalkList } from "@/walks/start-walk-list";
 import { FacilityRows } from "./facility-rows";
 import { HomeAlerts } from "./home-alerts";
 import { HomeFigures } from "./home-figures";
+import { HomeWalks } from "./home-walks";
 
 export function HomeScreen() {
   const { name } = useFacility();
@@ -33,8 +32,7 @@ export function HomeScreen() {
     <Screen header={header} testID="home-screen">
       <HomeAlerts />
       <HomeFigures />
-      {mayWalk && <OpenWalkCards />}
-      {mayWalk && <StartWalkList />}
+      {mayWalk && <HomeWalks />}
       <FacilityRows />
     </Screen>
   );

@@ -1,6 +1,7 @@
 // The user's unfinished walks, each with its progress and the way back in.
 import { checklistOf, doorsAhead, tallyOf } from "@walkthrough/core";
 import { router } from "expo-router";
+import { memo } from "react";
 import {
   Button,
   Card,
@@ -11,22 +12,21 @@ import {
   StatusCapsule,
   Text,
 } from "@/components";
-import { useOpenWalks, useUnit, type LiveWalk } from "@/data";
+import { useUnit, type LiveWalk } from "@/data";
 import { currentRow, usePlace } from "./place";
 import { outOf } from "./progress-words";
 
-export function OpenWalkCards() {
-  const walks = useOpenWalks();
-  if (walks.length === 0) return null;
+export const OpenWalkCards = memo(function OpenWalkCards({ openWalks }: { openWalks: LiveWalk[] }) {
+  if (openWalks.length === 0) return null;
   return (
     <>
       <SectionTitle>In progress</SectionTitle>
-      {walks.map((live) => (
+      {openWalks.map((live) => (
         <OpenWalkCard key={live.walk.id} live={live} />
       ))}
     </>
   );
-}
+});
 
 function OpenWalkCard({ live: { walk, template, finishRefusal } }: { live: LiveWalk }) {
   const [place] = usePlace(walk);

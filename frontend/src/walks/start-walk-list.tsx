@@ -1,16 +1,16 @@
 // The templates that a walk can start from, those that are due first.
 import { isDue, plural, unitsInScope, type Template } from "@walkthrough/core";
 import { router } from "expo-router";
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { askToConfirm, Banner, ListRow, SectionTitle, StatusCapsule, toast } from "@/components";
 import {
   useFacility,
-  useOpenWalks,
   useRecentWalks,
   useSubmit,
   useTemplates,
   useUnits,
   useUnitsStatus,
+  type LiveWalk,
 } from "@/data";
 import { toastRefusal } from "@/forms/toast-refusal";
 import { useNow } from "@/hooks/use-now";
@@ -20,13 +20,12 @@ const FREQUENCY_NAMES = { daily: "Daily", weekly: "Weekly", monthly: "Monthly" }
 const NO_UNITS_YET =
   "This facility's units haven't downloaded yet. Connect for a moment, then start the walk.";
 
-export function StartWalkList() {
+export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWalks: LiveWalk[] }) {
   const facility = useFacility();
   const templates = useTemplates();
   const units = useUnits();
   const { loaded } = useUnitsStatus();
   const finished = useRecentWalks();
-  const openWalks = useOpenWalks();
   const submit = useSubmit();
   const now = useNow();
 
@@ -97,7 +96,7 @@ export function StartWalkList() {
       ))}
     </>
   );
-}
+});
 
 const askToStartAnother = ({ name }: Template) =>
   askToConfirm({

@@ -80,6 +80,7 @@ const Tab = memo(function Tab({ view, name, count, selected, onView }: TabProps)
   return (
     <Touchable
       role="tab"
+      testID={`walk-tab-${view}`}
       aria-selected={selected}
       aria-label={`${name} ${count}`}
       onPress={() => onView(view)}

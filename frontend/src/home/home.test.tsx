@@ -1,0 +1,32 @@
+import { screen } from "expo-router/testing-library";
+import { renderApp } from "@/data/testing/render-app";
+import { miss, see, tap } from "@/walks/testing/steps";
+
+it("shows a manager who is shut out, what is due, and every part of the facility", async () => {
+  await renderApp();
+  expect(screen.getByTestId("home-remove-overlock")).toHaveTextContent(/1Paid, still locked out/);
+  expect(screen.getByRole("button", { name: /Lock check/ })).toHaveTextContent(/6 doors.*Due/);
+  ["Delinquency", "Completed walks", "Templates"].forEach(see);
+});
+
+it("hides what a walker may not do", async () => {
+  await renderApp({ as: "walker" });
+  see("Completed walks");
+  ["Delinquency", "Templates"].forEach(miss);
+});
+
+it("says why a part is switched off at the facility", async () => {
+  await renderApp({ facility: "mesa" });
+  see("Tasks are switched off at this facility");
+});
+
+it("won't start a door walk before the units have downloaded", async () => {
+  const app = await renderApp({ signedIn: false, as: "walker" });
+  app.server.fmsStatus = { state: "waiting", refreshedAt: null, reason: null };
+  app.server.units.length = 0;
+  await tap("Sign in with SSO");
+  await tap(/Sample Storage North/);
+  await tap(/Lock check/);
+  see(/units haven't downloaded yet/);
+  expect(screen.getPathname()).toBe("/");
+});
