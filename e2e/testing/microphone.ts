@@ -1,6 +1,7 @@
 // A stand-in for the browser's speech recogniser, which drives the app's real dictation library.
 import type { BrowserContext } from "playwright-core";
 import type { Phone } from "./phone";
+import { until } from "./walk-steps";
 
 /** For `prepare`. */
 export const withMicrophone = (context: BrowserContext) =>
@@ -14,7 +15,7 @@ export const withMicrophone = (context: BrowserContext) =>
   `);
 
 async function hear(phone: Phone, type: string, fields: string) {
-  await phone.page.waitForFunction("globalThis.microphone");
+  await until(phone, "globalThis.microphone");
   await phone.page.evaluate(`hear("${type}", ${fields})`);
 }
 

@@ -23,8 +23,14 @@ export async function press(phone: Phone, name: string) {
   await keysLive(phone);
 }
 
-export const keysLive = (phone: Phone) =>
-  phone.page.waitForFunction(`!document.querySelector('${SETTLING}')`);
+/** Playwright's `waitForFunction` needs `eval`, which the app's content security policy forbids. */
+export const until = (phone: Phone, condition: string) =>
+  phone.page.evaluate(`new Promise(function look(done) {
+    if (${condition}) done();
+    else setTimeout(look, 5, done);
+  })`);
+
+export const keysLive = (phone: Phone) => until(phone, `!document.querySelector('${SETTLING}')`);
 
 /** A Pass or N/A moves on by itself. A Fail stays for its note or photo, until `nextItem`. */
 export const answer = (phone: Phone, result: "Pass" | "Fail" | "N/A") => press(phone, result);
