@@ -1,8 +1,9 @@
 // A facility's home: what needs attention, the walks to do, and the way to everything else.
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
-import { Brand, Chip, Row, Screen } from "@/components";
+import { Brand, Chip, Row, Screen, Text } from "@/components";
 import { useAccess, useFacility } from "@/data";
+import { useWide } from "@/hooks/use-wide";
 import { SyncCapsule } from "@/session/sync-capsule";
 import { FacilityRows } from "./facility-rows";
 import { HomeAlerts } from "./home-alerts";
@@ -12,10 +13,17 @@ import { HomeWalks } from "./home-walks";
 export function HomeScreen() {
   const { name } = useFacility();
   const mayWalk = useAccess("walk") === null;
+  const wide = useWide();
   const header = (
     <>
       <Row wrap style={styles.top}>
-        <Brand />
+        {wide ? (
+          <Text variant="title" role="heading">
+            Home
+          </Text>
+        ) : (
+          <Brand />
+        )}
         <SyncCapsule />
       </Row>
       <Row>

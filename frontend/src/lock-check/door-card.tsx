@@ -10,15 +10,14 @@ import {
   type UnitCheck,
 } from "@walkthrough/core";
 import { memo } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { Card, Column, Icon, IconButton, Row, Text, type IconName } from "@/components";
 import { SEVERITY_LOOKS } from "@/findings/severity";
 import { useSteadyCallback } from "@/hooks/use-steady-callback";
 import { size, space, type Tone } from "@/theme";
 import { checkStatus, doorName } from "./door-words";
+import { useShortWindow } from "./use-short-window";
 
-/** Below this window height the card gives up size, so that Undo stays in view. */
-const SHORT_WINDOW = 740;
 const MOST_LARGE_CHARACTERS = 6;
 
 /** The usual door is plain, so that any other stands out in a run of them. */
@@ -43,7 +42,7 @@ interface Props {
 
 export function DoorCard({ unit, prompt, check, findings, ahead, ...on }: Props) {
   const onDetails = useSteadyCallback(on.onDetails);
-  const short = useWindowDimensions().height < SHORT_WINDOW;
+  const short = useShortWindow();
   const name = doorName(unit);
   const lock = prompt ? LOCK_LOOKS[prompt.expected] : GONE_LOOK;
   const { icon, tone } = prompt?.removalReason ? REMOVAL_LOOK : lock;
@@ -110,7 +109,7 @@ const Details = memo(function Details({ onPress }: { onPress: () => void }) {
 });
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.xl },
+  card: { paddingVertical: space.md },
   short: { paddingVertical: space.sm },
   words: { alignItems: "center", gap: 0 },
   clear: { marginHorizontal: size.target },

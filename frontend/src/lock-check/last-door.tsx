@@ -3,20 +3,23 @@ import { isNamed, verdictOn, type Unit, type UnitCheck } from "@walkthrough/core
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { WalkEvidence } from "@/capture/walk-evidence";
-import { Button, Card, Icon, Row, Text } from "@/components";
+import { Button, Card, Icon, IconButton, Row, Text } from "@/components";
 import { useFindings } from "@/data";
 import { MakeTaskButton } from "@/findings/make-task-button";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { space } from "@/theme";
 import { checkStatus, doorName } from "./door-words";
+import { useShortWindow } from "./use-short-window";
 
 interface Props {
   check: UnitCheck;
   unit: Unit | undefined;
   onUndo: (check: UnitCheck) => Promise<void>;
+  onDetails: (unitId: string) => void;
 }
 
-export function LastDoor({ check, unit, onUndo }: Props) {
+export function LastDoor({ check, unit, onUndo, onDetails }: Props) {
+  const short = useShortWindow();
   const { tap, settling } = useSingleTap(() => onUndo(check));
   const finding = useFindings().find((open) => isNamed(open, check.id));
   const { walkId, unitId } = check;
@@ -27,10 +30,17 @@ export function LastDoor({ check, unit, onUndo }: Props) {
       <Row role="group" aria-label="Last door" aria-disabled={settling}>
         <Icon name={icon} size={22} tone={tone} />
         <Text variant="strong" style={styles.words}>{`${doorName(unit)} · ${label}`}</Text>
+        {found && short && (
+          <IconButton
+            icon="camera-outline"
+            label="Photo, note or task for this finding"
+            onPress={() => onDetails(unitId)}
+          />
+        )}
         <Undo onPress={tap} />
       </Row>
-      {found && <WalkEvidence subject={{ walkId, unitId }} about={doorName(unit)} />}
-      {finding && <MakeTaskButton source={{ finding }} />}
+      {found && !short && <WalkEvidence subject={{ walkId, unitId }} about={doorName(unit)} />}
+      {finding && !short && <MakeTaskButton source={{ finding }} />}
     </Card>
   );
 }

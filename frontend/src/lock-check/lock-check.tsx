@@ -13,7 +13,8 @@ import {
   type UnitCheck,
   type Walk,
 } from "@walkthrough/core";
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import type { ScrollView } from "react-native";
 import { Screen } from "@/components";
 import type { Action } from "@/components/banner";
 import { useFacility, useFindings, useUnitsById, type useSubmit } from "@/data";
@@ -52,6 +53,14 @@ export function LockCheck({ header, walk, heading, onward, save, onHeading }: Pr
   const last = lastCheck(walk);
   const goTo = (id: string) => onHeading(headingTo(walk, id, heading.reversed));
 
+  // A finding's photos can push the door out of view, and the next one must not be tapped unseen.
+  const body = useRef<ScrollView>(null);
+  const mayHaveScrolled = useRef(false);
+  useEffect(() => {
+    if (mayHaveScrolled.current) body.current?.scrollTo({ y: 0, animated: false });
+    mayHaveScrolled.current = last !== undefined && verdictOn(last) !== null;
+  }, [unitId, last]);
+
   async function record(seen: Sight | undefined) {
     if (!unitId) return;
     const data = unit && seen ? doorCheck(walkId, unit, facility, seen, shown) : null;
@@ -81,7 +90,7 @@ export function LockCheck({ header, walk, heading, onward, save, onHeading }: Pr
     />
   );
   return (
-    <Screen header={header} footer={footer} testID="walk-doors">
+    <Screen header={header} footer={footer} scrollRef={body} testID="walk-doors">
       {unitId ? (
         <DoorCard
           unit={unit}
@@ -94,7 +103,14 @@ export function LockCheck({ header, walk, heading, onward, save, onHeading }: Pr
       ) : (
         <RouteEnd walk={walk} reversed={heading.reversed} onGoTo={goTo} />
       )}
-      {last && <LastDoor check={last} unit={units.get(last.unitId)} onUndo={undo} />}
+      {last && (
+        <LastDoor
+          check={last}
+          unit={units.get(last.unitId)}
+          onUndo={undo}
+          onDetails={setDetailsOf}
+        />
+      )}
       {detailsOf && (
         <DoorSheet walkId={walkId} unitId={detailsOf} onClose={() => setDetailsOf(undefined)} />
       )}

@@ -33,7 +33,7 @@ export const ChecklistItem = memo(function ChecklistItem(props: Props) {
         testID={highlighted ? "checklist-highlighted" : "checklist-item"}
         aria-current={current}
         tone={highlighted || shownNeed ? "danger" : outline}
-        tinted={highlighted}
+        tinted={highlighted && current}
         onPress={current ? undefined : () => props.onPress(id)}
         style={followUpOf !== null && styles.followUp}
       >
