@@ -24,7 +24,9 @@ export function bulkInsert<Table extends PgTable>(
     : "";
   const insert = sql.raw(`insert into "${getTableName(table)}" (${names.join()})`);
   const source = sql`jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)`;
-  return [sql`${insert} select * from ${source} as r(${sql.raw(shape.join())}) ${sql.raw(replace)}`];
+  return [
+    sql`${insert} select * from ${source} as r(${sql.raw(shape.join())}) ${sql.raw(replace)}`,
+  ];
 }
 
 /** Runs writes to different tables as one statement, and so in one round trip. */
