@@ -48,7 +48,7 @@ export function CameraFlow({ subject, about, onClose }: Props) {
     if (!saved?.ok) return setError(saved ? reasonOf(saved) : "The camera failed. Try again.");
     haptics.tap();
     setPreview(saved.value);
-    setCount(count + 1);
+    setCount((before) => before + 1);
   }
 
   async function retake({ id }: PhotoView) {
