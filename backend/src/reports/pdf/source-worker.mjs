@@ -1,0 +1,4 @@
+// Stands for report-worker.js when running from the sources: a thread doesn't inherit their loader.
+import { tsImport } from "tsx/esm/api";
+
+export default (await tsImport("./worker.ts", import.meta.url)).default;
