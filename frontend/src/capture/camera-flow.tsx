@@ -2,7 +2,7 @@
 import { plural } from "@walkthrough/core";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Banner, Button, DetailHeader, IconButton, Overlay, Row, Screen } from "@/components";
+import { Banner, Button, DetailHeader, IconButton, Row } from "@/components";
 import { usePhotoActions, type PhotoView } from "@/data";
 import { Camera, useCameraAccess, type CameraHandle } from "@/device/camera";
 import { haptics } from "@/device/haptics";
@@ -10,6 +10,7 @@ import { radius, themedStyles } from "@/theme";
 import { useCameraDenied } from "./camera-denied";
 import { PermissionNotice } from "./permission-notice";
 import { PhotoImage } from "./photo-image";
+import { PhotoScreen } from "./photo-screen";
 import { reasonOf } from "./reason";
 import type { Subject } from "./subject";
 
@@ -110,26 +111,24 @@ export function CameraFlow({ subject, about, onClose }: Props) {
     </>
   );
   return (
-    <Overlay label="Camera" onClose={onClose}>
-      <Screen scroll={false} header={header} footer={footer}>
-        {access === "denied" && <PermissionNotice device="Camera" />}
-        {lens === "broken" && (
-          <Banner tone="warning" title="The camera didn't start" message="Type a note instead." />
-        )}
-        {access === "granted" && !off && (
-          <View style={styles.frame}>
-            <Camera
-              ref={camera}
-              style={StyleSheet.absoluteFill}
-              torch={torch}
-              onReady={() => setLens("ready")}
-              onError={() => setLens("broken")}
-            />
-            {preview && <PhotoImage photo={preview} label="The photo just taken" fit="contain" />}
-          </View>
-        )}
-      </Screen>
-    </Overlay>
+    <PhotoScreen label="Camera" onClose={onClose} header={header} footer={footer}>
+      {access === "denied" && <PermissionNotice device="Camera" />}
+      {lens === "broken" && (
+        <Banner tone="warning" title="The camera didn't start" message="Type a note instead." />
+      )}
+      {access === "granted" && !off && (
+        <View style={styles.frame}>
+          <Camera
+            ref={camera}
+            style={StyleSheet.absoluteFill}
+            torch={torch}
+            onReady={() => setLens("ready")}
+            onError={() => setLens("broken")}
+          />
+          {preview && <PhotoImage photo={preview} label="The photo just taken" fit="contain" />}
+        </View>
+      )}
+    </PhotoScreen>
   );
 }
 

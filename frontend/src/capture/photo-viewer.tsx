@@ -8,14 +8,13 @@ import {
   Button,
   DetailHeader,
   IconButton,
-  Overlay,
   Row,
-  Screen,
   StatusCapsule,
 } from "@/components";
 import { useFacility, usePhotoActions, useSyncActions, type PhotoView } from "@/data";
 import { radius } from "@/theme";
 import { PhotoImage } from "./photo-image";
+import { PhotoScreen } from "./photo-screen";
 import { photoStatus } from "./photo-status";
 import { reasonOf } from "./reason";
 
@@ -81,13 +80,11 @@ export function PhotoViewer({ photos, photo, removable, onShow, onClose }: Props
     </>
   );
   return (
-    <Overlay label={title} onClose={onClose}>
-      <Screen scroll={false} header={header} footer={footer}>
-        <View style={styles.frame}>
-          <PhotoImage photo={photo} label={title} fit="contain" />
-        </View>
-      </Screen>
-    </Overlay>
+    <PhotoScreen label={title} onClose={onClose} header={header} footer={footer}>
+      <View style={styles.frame}>
+        <PhotoImage photo={photo} label={title} fit="contain" />
+      </View>
+    </PhotoScreen>
   );
 }
 
