@@ -82,7 +82,7 @@ export async function readChanges(
   for (const [index, feed] of feedsFor(user, site, clock.now()).entries()) {
     if (pass && index < pass.feed) continue;
     const after = index === pass?.feed ? pass.after : undefined;
-    const rows = await readFeed(db, feed, window, after, limit - items.length);
+    const rows: object[] = await readFeed(db, feed, window, after, limit - items.length);
     const records = feed.kind === "walk" ? await withReports(db, reports, rows as WalkRow[]) : rows;
     items.push(...records.map((record) => ({ kind: feed.kind, record }) as Change));
     if (items.length === limit) {

@@ -22,9 +22,7 @@ export interface World {
 export function setUpWorld(): World {
   const world = {} as World;
   beforeAll(async () => {
-    const t = await createTestApp({
-      configure: (settings) => Object.assign(settings, { rateLimits: { perUser: 1_000_000 } }),
-    });
+    const t = await createTestApp();
     const rented = (await loadUnits(t, "north")).filter(({ status }) => status === "occupied");
     Object.assign(world, {
       t,
