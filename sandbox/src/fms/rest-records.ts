@@ -3,6 +3,9 @@ import { createHash } from "node:crypto";
 import { accountOf, isRented, secretsOf } from "./site";
 import type { RentedUnit, Site, Task, Tenant, Unit } from "./site";
 
+/** Only the page that is asked for gets built. */
+export type LazyList = (() => object)[];
+
 const prefixes = new WeakMap<Site["spec"], string>();
 
 /** A UUID that ends in the record's key. Key 0 is the site itself. */
@@ -70,11 +73,13 @@ export function ledgerRecord(site: Site, unit: RentedUnit, today: number) {
 
 /** The list leaves one ledger out, and still names a unit whose tenant has gone. */
 export function currentLedgers(site: Site, today: number) {
-  return site.units.flatMap((unit): object[] => {
-    if (isRented(unit)) return unit.oddity === "unlisted" ? [] : [ledgerRecord(site, unit, today)];
+  return site.units.flatMap((unit): LazyList => {
+    if (isRented(unit))
+      return unit.oddity === "unlisted" ? [] : [() => ledgerRecord(site, unit, today)];
     if (unit.oddity !== "leftover-ledger") return [];
     const named = { id: uuidOf(site, unit.key), name: unit.number };
-    return [{ id: uuidOf(site, 9e9 + unit.key), balance: 212.5, days_delinquent: 40, unit: named }];
+    const id = uuidOf(site, 9e9 + unit.key);
+    return [() => ({ id, balance: 212.5, days_delinquent: 40, unit: named })];
   });
 }
 

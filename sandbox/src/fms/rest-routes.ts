@@ -4,6 +4,7 @@ import {
   currentLedgers,
   currentTenants,
   ledgerRecord,
+  type LazyList,
   taskRecord,
   tenantRecord,
   unitRecord,
@@ -30,7 +31,7 @@ interface Call {
 }
 
 /** Answers one named record, or a named list that the server pages. */
-export type Route = (call: Call) => [name: string, value: object | object[]];
+export type Route = (call: Call) => [name: string, value: object | LazyList];
 
 function find<T>({ site, id }: Call, records: T[], keyOf: (record: T) => number): T {
   const record = records.find((it) => uuidOf(site, keyOf(it)) === id);
@@ -60,7 +61,7 @@ export function createTask(site: Site, body: unknown) {
 }
 
 export const ROUTES: Record<string, Route> = {
-  "GET /units": ({ site }) => ["units", site.units.map((unit) => unitRecord(site, unit))],
+  "GET /units": ({ site }) => ["units", site.units.map((unit) => () => unitRecord(site, unit))],
 
   "GET /units/:id": (call) => ["unit", unitRecord(call.site, find(call, call.site.units, byKey))],
 
@@ -74,13 +75,13 @@ export const ROUTES: Record<string, Route> = {
 
   "GET /tenants/current": ({ site }) => [
     "tenants",
-    currentTenants(site).map((tenant) => tenantRecord(site, tenant)),
+    currentTenants(site).map((tenant) => () => tenantRecord(site, tenant)),
   ],
 
   "GET /tenants/:id/notes"(call) {
     const { key } = find(call, currentTenants(call.site), byKey);
     const notes = call.site.notes.filter((note) => note.tenantKey === key);
-    return ["notes", notes.map((note) => ({ note: note.text }))];
+    return ["notes", notes.map((note) => () => ({ note: note.text }))];
   },
 
   "POST /tenants/:id/notes"(call) {
@@ -99,7 +100,7 @@ export const ROUTES: Record<string, Route> = {
     return ["ledger", { ...ledger, tenant }];
   },
 
-  "GET /tasks": ({ site }) => ["tasks", site.tasks.map((task) => taskRecord(site, task))],
+  "GET /tasks": ({ site }) => ["tasks", site.tasks.map((task) => () => taskRecord(site, task))],
 
   "POST /tasks": ({ site, body }) => ["task", taskRecord(site, createTask(site, body))],
 

@@ -3,7 +3,7 @@ import Fastify, { type FastifyRequest } from "fastify";
 import { z } from "zod";
 import { answer, REFUSAL, type Answer } from "./faults";
 import { isSignedWith, oauthParameters } from "./rest-oauth";
-import { uuidOf } from "./rest-records";
+import { uuidOf, type LazyList } from "./rest-records";
 import { RestError, ROUTES, type Route } from "./rest-routes";
 import type { Site } from "./site";
 import type { Connection, World } from "./world";
@@ -27,7 +27,7 @@ const failure = (status: number, errorCode: number, message: string): Answer => 
   body: JSON.stringify({ meta: { status_code: status, error_code: errorCode, message } }),
 });
 
-function paged(name: string, rows: object[], site: Site, query: unknown, shift: boolean) {
+function paged(name: string, rows: LazyList, site: Site, query: unknown, shift: boolean) {
   const { page, per_page: asked, updated_since: since } = listQuery.parse(query);
   const listed = since && Date.parse(since) > Date.parse(site.changedAt) ? [] : rows;
   const size = Math.min(asked, LARGEST_PAGE);
@@ -40,7 +40,8 @@ function paged(name: string, rows: object[], site: Site, query: unknown, shift: 
     per_page: size,
     next_page: page < pages ? page + 1 : null,
   };
-  return { [name]: listed.slice(start, start + size), meta: { status_code: 200, pagination } };
+  const records = listed.slice(start, start + size).map((build) => build());
+  return { [name]: records, meta: { status_code: 200, pagination } };
 }
 
 type Request = FastifyRequest<{ Params: { facility: string; id?: string } }>;

@@ -76,7 +76,7 @@ export function fuzzReplies(numRuns: number) {
         expect(reading.units.length + reading.unsureRefs.length).toBeGreaterThanOrEqual(
           refs.length,
         );
-        expect(JSON.stringify(reading)).not.toMatch(/\\u0000|\\ud[89a-f]/);
+        expect(JSON.stringify(reading)).not.toMatch(/(?<!\\)\\u(0000|d[89a-f])/);
       });
       await fc.assert(property, { numRuns, seed: numRuns });
       expect([...outcomes].sort()).toEqual(["failed", "read"]);

@@ -1,0 +1,33 @@
+// Tasks that no person made: those brought from the FMS, and those that its refusals call for.
+import { randomUUID } from "node:crypto";
+import type { Actor, ServerAction, Task } from "@walkthrough/core";
+import { aboutTask, recordEvents } from "../audit/events";
+import type { Db } from "../platform/database";
+import { tasks } from "./tables";
+
+type Fields = Pick<Task, "facilityId" | "title"> & Partial<Omit<Task, "id">>;
+
+interface Origin {
+  action: ServerAction;
+  actor: Actor;
+  now: Date;
+}
+
+export async function openTask(tx: Db, fields: Fields, { action, actor, now }: Origin) {
+  const [task] = await tx
+    .insert(tasks)
+    .values({
+      id: randomUUID(),
+      priority: "normal",
+      state: "open",
+      createdBy: actor.id,
+      createdByName: actor.displayName,
+      createdAt: now.toISOString(),
+      ...fields,
+    })
+    .returning();
+  if (!task) return;
+  await recordEvents(tx, now, [
+    { action, actor, ...aboutTask(task), detail: { summary: task.title } },
+  ]);
+}
