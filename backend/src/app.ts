@@ -12,9 +12,11 @@ import { newNotes, noteHandlers } from "./notes/handlers";
 import { photoHandlers } from "./photos/handlers";
 import { photoRoutes } from "./photos/routes";
 import { batchPhotos } from "./photos/working-set";
+import type { Db } from "./platform/database";
 import type { Platform } from "./platform/platform";
 import type { Api } from "./platform/server";
 import { walkReports } from "./reports";
+import { settleAfterRestore as settleEmails } from "./reports/after-restore";
 import { emailReport } from "./reports/email-command";
 import { reportRoutes } from "./reports/routes";
 import { settingsHandlers } from "./settings/handlers";
@@ -25,6 +27,7 @@ import { importTasks } from "./tasks/mirror-in";
 import { taskOutbox } from "./tasks/mirror-out";
 import { openTaskCounts, taskRoutes } from "./tasks/routes";
 import { templateRoutes } from "./templates/routes";
+import { settleAfterRestore as settleFmsWrites } from "./units/after-restore";
 import { unitHomes } from "./units/homes";
 import { unitRoutes } from "./units/routes";
 import { handleFmsJobs } from "./units/worker";
@@ -32,7 +35,7 @@ import { walkHandlers } from "./walks/handlers";
 import { walkRoutes } from "./walks/routes";
 import { batchWalks, milestoneRelay } from "./walks/working-set";
 
-const handlers = {
+export const handlers = {
   ...walkHandlers,
   ...noteHandlers,
   ...photoHandlers,
@@ -71,4 +74,10 @@ export function wireDomains(platform: Platform) {
     auditRoutes(api, platform);
     reportRoutes(api, platform);
   };
+}
+
+/** Ends the work that a restored backup still thinks is waiting, so that none of it is repeated. */
+export async function settleAfterRestore(tx: Db) {
+  await settleFmsWrites(tx);
+  await settleEmails(tx);
 }
