@@ -69,7 +69,7 @@ export const reportEvent = (
   actor,
   facilityId: report.facilityId,
   walkId: report.walkId,
-  entityType: "report",
+  entityType: "report" as const,
   entityId: report.id,
   detail: { summary, revision: report.revision },
 });

@@ -108,7 +108,12 @@ export function reportRoutes(api: Api, platform: Platform) {
     async ({ user, params }, reply) => {
       const { site } = await authorizeWalk(platform, user, params.id);
       const walk = await loadFinishedWalk(db, params.id);
-      const about = { facilityId: site.id, entityType: "walk", entityId: walk.id, walkId: walk.id };
+      const about = {
+        facilityId: site.id,
+        entityType: "walk" as const,
+        entityId: walk.id,
+        walkId: walk.id,
+      };
       await recordEvents(db, clock.now(), [
         { ...about, action: "report.download", actor: user, detail: { summary: "CSV" } },
       ]);

@@ -20,8 +20,16 @@ export interface PdfContent {
 
 const MARGIN = 20;
 
+// PDF.js trims each font's buffer with this, which Node 20 lacks, and then skips the page's images.
+if (!("transferToFixedLength" in ArrayBuffer.prototype)) {
+  Object.defineProperty(ArrayBuffer.prototype, "transferToFixedLength", { value: trim });
+}
+function trim(this: ArrayBuffer, length: number) {
+  return this.slice(0, length);
+}
+
 export async function readPdf(bytes: Uint8Array): Promise<PdfContent> {
-  const pdf = await getDocumentProxy(new Uint8Array(bytes));
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { stopAtErrors: true });
   const pages: string[] = [];
   const strays: string[] = [];
   for (let number = 1; number <= pdf.numPages; number++) {

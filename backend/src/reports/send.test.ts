@@ -1,0 +1,160 @@
+// Delivery, against a real SMTP server.
+import { randomUUID } from "node:crypto";
+import { NO_RECIPIENTS } from "@walkthrough/core";
+import { beforeEach, expect, it, vi } from "vitest";
+import { apply, command, outcome, uploadPhoto } from "../sync/testing/commands";
+import { setUpWorld } from "../sync/testing/world";
+import { settleAfterRestore } from "./after-restore";
+import { sendRequest } from "./queue";
+import { ANA, BEN, officeOf } from "./testing/office";
+import { readPdf } from "./testing/read-pdf";
+
+const world = setUpWorld();
+const { setRecipients, finishWalk, reportOf, correct, mailAfter } = officeOf(world);
+const retry = (walkId: string) => apply(world.walker, [command("report.email", { walkId })]);
+
+beforeEach(async () => {
+  world.t.inbox.setDown(false);
+  world.t.inbox.refuse(BEN, null);
+  await setRecipients([ANA, BEN]);
+});
+
+it("emails a finished walk once, though the finish is replayed and the job runs again", async () => {
+  const { walkId, finish } = await finishWalk();
+  expect((await reportOf(walkId)).emailState).toBe("queued");
+  const mail = await mailAfter();
+  expect(mail).toMatchObject([{ to: [ANA, BEN], subject: expect.stringContaining("All clear") }]);
+  expect((await readPdf(mail[0]!.attachments[0]!.content)).text).toContain("Gate opens and closes");
+
+  await apply(world.walker, [finish]);
+  await world.t.platform.jobs.enqueue(world.t.platform.db, [sendRequest(walkId)]);
+  expect(await mailAfter(180)).toEqual([]);
+  const { report, audit } = await world.detail(walkId);
+  expect(report).toMatchObject({
+    emailState: "sent",
+    emailedTo: [ANA, BEN],
+    sentAt: expect.any(String),
+  });
+  expect(audit.map(({ action }) => action)).toEqual(
+    expect.arrayContaining(["report.queue", "report.render", "report.sent"]),
+  );
+});
+
+it("makes nothing with auto-email off, and says so when it is on with nobody to send to", async () => {
+  await setRecipients([ANA], false);
+  expect(await reportOf((await finishWalk()).walkId)).toBeNull();
+  await setRecipients([]);
+  const { walkId } = await finishWalk();
+  expect(await reportOf(walkId)).toMatchObject({ emailState: "none", notice: NO_RECIPIENTS });
+  expect(await outcome(world.walker, command("report.email", { walkId }))).toBe(
+    `to: ${NO_RECIPIENTS}`,
+  );
+  expect(await mailAfter()).toEqual([]);
+});
+
+it("waits while the mail server is down, and sends when it is up", async () => {
+  world.t.inbox.setDown(true);
+  const { walkId } = await finishWalk();
+  expect(await mailAfter()).toEqual([]);
+  expect((await reportOf(walkId)).deliveries[0]).toMatchObject({
+    state: "queued",
+    reason: expect.stringContaining("421"),
+  });
+  world.t.inbox.setDown(false);
+  expect(await mailAfter(1)).toMatchObject([{ to: [ANA, BEN] }]);
+});
+
+it("shows why one recipient was refused, and retries only that one, under the same id", async () => {
+  world.t.inbox.refuse(BEN, "permanently");
+  const { walkId } = await finishWalk();
+  const [first] = await mailAfter();
+  expect(await reportOf(walkId)).toMatchObject({
+    emailState: "failed",
+    deliveries: [{ state: "sent" }, { address: BEN, reason: "550 No such mailbox" }],
+  });
+  world.t.inbox.refuse(BEN, null);
+  expect(await mailAfter(60)).toEqual([]);
+  await retry(walkId);
+  expect(await mailAfter()).toMatchObject([{ to: [BEN], messageId: first!.messageId }]);
+  expect((await reportOf(walkId)).emailState).toBe("sent");
+});
+
+it("keeps trying a busy mailbox alone, and gives up after three days", async () => {
+  world.t.inbox.refuse(BEN, "temporarily");
+  const { walkId } = await finishWalk();
+  expect(await mailAfter()).toMatchObject([{ to: [ANA] }]);
+  expect(await mailAfter(3 * 24 * 60)).toEqual([]);
+  expect((await reportOf(walkId)).deliveries[1]).toMatchObject({
+    state: "failed",
+    reason: expect.stringContaining("Gave up"),
+  });
+});
+
+it("forgets a mistyped address once the settings are mended", async () => {
+  world.t.inbox.refuse(BEN, "permanently");
+  const { walkId } = await finishWalk();
+  await mailAfter();
+  await setRecipients([ANA, "benny@example.com"]);
+  await retry(walkId);
+  expect(await mailAfter()).toMatchObject([{ to: ["benny@example.com"] }]);
+  expect((await reportOf(walkId)).emailState).toBe("sent");
+});
+
+it("sends once when the job dies before SMTP, and the same message again when it dies after", async () => {
+  const { mail } = world.t.platform;
+  const send = mail.send.bind(mail);
+  const died = () => Promise.reject(new Error("The worker died"));
+  vi.spyOn(mail, "send")
+    .mockImplementationOnce(died)
+    .mockImplementationOnce((message) => send(message).then(died));
+  await finishWalk();
+  expect(await mailAfter()).toEqual([]);
+  const [first] = await mailAfter(1);
+  expect(await mailAfter(1)).toMatchObject([{ messageId: first!.messageId }]);
+  expect(await mailAfter(60)).toEqual([]);
+});
+
+it("waits for the last photo", async () => {
+  const photos = [{ id: randomUUID() }, { id: randomUUID() }];
+  const { walkId } = await finishWalk(photos);
+  await uploadPhoto(world.walker, { walkId, uuid: photos[0]!.id });
+  expect(await mailAfter(100)).toEqual([]);
+  await uploadPhoto(world.walker, { walkId, uuid: photos[1]!.id });
+  const [mail] = await mailAfter();
+  expect(await (await readPdf(mail!.attachments[0]!.content)).images()).toHaveLength(2);
+  expect(await mailAfter(180)).toEqual([]);
+});
+
+it("goes after two hours with the missing photo named, and a late photo only revises it", async () => {
+  const uuid = randomUUID();
+  const { walkId } = await finishWalk([{ id: uuid }]);
+  expect(await mailAfter(119)).toEqual([]);
+  expect(await mailAfter(2)).toMatchObject([
+    { text: expect.stringContaining("Photo 1 had not arrived") },
+  ]);
+  await uploadPhoto(world.walker, { walkId, uuid });
+  expect(await mailAfter()).toEqual([]);
+  expect(await reportOf(walkId)).toMatchObject({
+    revision: 2,
+    notice: expect.stringContaining("revision 1"),
+  });
+});
+
+it("gives a correction to those who are still waiting", async () => {
+  world.t.inbox.setDown(true);
+  const { walkId } = await finishWalk();
+  await mailAfter();
+  await correct(walkId, "It was the east gate");
+  world.t.inbox.setDown(false);
+  const mail = await mailAfter(1);
+  expect(mail).toMatchObject([{ subject: expect.stringContaining("revision 2") }]);
+  expect((await readPdf(mail[0]!.attachments[0]!.content)).text).toContain("It was the east gate");
+});
+
+it("sends nothing old after a restore, until somebody retries", async () => {
+  const { walkId } = await finishWalk();
+  await settleAfterRestore(world.t.platform.db);
+  expect(await mailAfter(180)).toEqual([]);
+  await retry(walkId);
+  expect(await mailAfter()).toHaveLength(1);
+});
