@@ -32,7 +32,7 @@ export interface UnitList {
   etag: string | null;
 }
 
-export type PhotoUpload = Pick<Photo, "id" | "walkId" | "unitId" | "itemId" | "noteId" | "takenAt">;
+type PhotoUpload = Pick<Photo, "id" | "walkId" | "unitId" | "itemId" | "noteId" | "takenAt">;
 
 /** Every call goes under the one token that it was made with, and fails with an `ApiError`. */
 export interface Api {

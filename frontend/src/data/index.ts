@@ -1,13 +1,7 @@
 // Everything that a screen knows of the session, the store and syncing.
-export type { WalkFilter } from "@/api/api";
-export type { SessionState } from "@/auth/session";
-export type { SignInError } from "@/auth/sign-in";
-export type { PhotoSubject } from "@/sync/actions/photos";
-export type { SyncStatus, UnitsStatus } from "@/sync/engine/status";
 export type { WalkRow } from "@/sync/views/finished-walks";
 export type { PhotoView } from "@/sync/views/photos";
 export type { UnitView } from "@/sync/views/units";
-export type { AttentionItem, UnsentWork } from "@/sync/views/unsent";
 export type { LiveWalk } from "@/sync/views/walks";
 export * from "./account";
 export * from "./history";

@@ -23,7 +23,7 @@ export const isOlderThan = (clock: Clock, at: string, ms: number): boolean =>
   Math.abs(clock.now().getTime() - Date.parse(at)) > ms;
 
 /** Photos are known by file name alone, because an iOS update moves their folder. */
-export interface PhotoFiles {
+interface PhotoFiles {
   save(id: string, sourceUri: string): Promise<string>;
   exists(name: string): Promise<boolean>;
   remove(name: string): Promise<void>;

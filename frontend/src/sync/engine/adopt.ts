@@ -34,11 +34,14 @@ export function adoptCommands(
 
   const known = new Set(theirs.map(({ id }) => id));
   const forgotten = ours.filter(({ command }) => !known.has(command.id));
+  // The other phone's taps are not laid over anything: the feed brings what they did.
+  const statuses = new Map(ours.map(({ command, status }) => [command.id, status]));
+  const statusOf = ({ id }: Command) => statuses.get(id) ?? "settled";
   const photos = store.photos.all().filter((one) => one.walkId === walkId && one.remoteKey);
   return [
     queue.remove(ours),
     queue.put([
-      ...theirs.map((command) => queue.entryFor(command, facilityId, "applied")),
+      ...theirs.map((command) => queue.entryFor(command, facilityId, statusOf(command))),
       ...forgotten.map(({ command }) => queue.entryFor(command, facilityId)),
     ]),
     ...(forgotten.length > 0 ? photos : []).map(({ id }) =>

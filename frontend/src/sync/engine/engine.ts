@@ -13,6 +13,8 @@ import { Uploader } from "./uploader";
 
 /** Taps this close together share a request, and none has a request in its own path. */
 const BATCH_WINDOW_MS = 400;
+/** With no signal, a try after every tap would only slow the next one. */
+const TROUBLED_WINDOW_MS = 10_000;
 const LAST_CHANCE_MS = 15_000;
 /** A few hundred photos, and room for the system to keep working. */
 const LOW_STORAGE_BYTES = 200 * 1024 * 1024;
@@ -109,9 +111,10 @@ export class Engine {
       records: store.queue.all.filter(isQueued).length,
       photos: store.photos.all().filter((photo) => awaitsUpload(photo) && !photo.failure).length,
     }));
-    if (this.waiting.records > waiting.records) this.sender.lane.within(BATCH_WINDOW_MS);
+    const delay = this.sender.trouble ? TROUBLED_WINDOW_MS : BATCH_WINDOW_MS;
+    if (this.waiting.records > waiting.records) this.sender.lane.within(delay);
     if (this.waiting.photos > waiting.photos) {
-      this.uploader.lane.within(BATCH_WINDOW_MS);
+      this.uploader.lane.within(delay);
       this.checkStorage().catch(logFault);
     }
   }

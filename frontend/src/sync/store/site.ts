@@ -11,7 +11,7 @@ import type { UnitList } from "../../api/api";
 import type { Database, Write } from "../../db/database";
 import { readDocument, Shelf, shelfStatements, Slots, type Edit } from "../../db/shelf";
 
-export type Kind = Change["kind"];
+type Kind = Change["kind"];
 type RecordOf<Which extends Kind> = Extract<Change, { kind: Which }>["record"];
 type Records = { [Which in Kind]: Shelf<RecordOf<Which>> };
 

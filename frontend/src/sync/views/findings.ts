@@ -52,6 +52,10 @@ function replay(
     findings = [...findings.filter((one) => !isAffected(one)), ...by(findings.filter(isAffected))];
   };
 
+  // After a lost reply, what was downloaded can already count a sighting that is still queued.
+  const counted = new Set(downloaded.flatMap(({ checkIds }) => checkIds));
+  const isNew = (entry: Entry) => isOutstanding(entry) && !counted.has(entry.command.id);
+
   const walks = new Map<string, Walk>();
   for (const entry of entries) {
     const { command, key, facilityId } = entry;
@@ -67,13 +71,13 @@ function replay(
       const unit = units.get(command.data.unitId);
       const before = standingCheck(walk, command.data.unitId);
       applyToWalk(walk, command, actor);
-      if (!unit || !isOutstanding(entry)) continue;
+      if (!unit || !isNew(entry)) continue;
       const change = { before, after: standingCheck(walk, unit.id) };
       revise(
         ({ unitId }) => unitId === unit.id,
         (some) => findingsAfterCheck(some, change, unit, actor),
       );
-    } else if (command.type === "walk.addDoor" && isOutstanding(entry)) {
+    } else if (command.type === "walk.addDoor" && isNew(entry)) {
       revise(
         ({ unitId, unitNumber }) => unitId === null && unitNumber === command.data.number,
         (some) => findingsAfterExtraDoor(some, extraDoorFrom(command), facilityId),

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { aCommand } from "../../../../core/src/testing/fixtures";
 import { saveTemplate } from "../engine/online";
 import { MINUTE, onSite } from "../testing/on-site";
 import { facilityOf } from "./facilities";
@@ -32,6 +33,19 @@ describe("unsent work, laid over the server's records", () => {
     await clock.advance(MINUTE);
     expect(open()).toEqual(offline);
     expect(server.all("finding").filter(({ state }) => state === "open")).toEqual(offline);
+  });
+
+  it("brings back no finding that was resolved while its sighting's reply was lost", async () => {
+    const { phone, server, clock, start, check, intercept } = await onSite();
+    const findingId = await check(await start("locks"), "101", "no_lock");
+    await clock.advance(MINUTE);
+    await check(await start("locks"), "101", "no_lock");
+    intercept("sync", ({ answer }) => answer() && []);
+    await clock.advance(MINUTE);
+    const resolve = aCommand("finding.resolve", { facilityId: "north", findingId, note: "Locked" });
+    server.apply([resolve], server.users.walker);
+    await phone.engine.syncNow();
+    expect(openFindingsOf(phone.store, "north")).toEqual([]);
   });
 
   it("puts a hold on each of a tenant's units, which stops an overlock", async () => {
