@@ -1,11 +1,11 @@
 // Turns what an FMS says into rows of our copy, and writes those that changed.
 import { randomUUID } from "node:crypto";
 import { unitStatus } from "@walkthrough/core";
-import { getTableColumns, sql } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
+import { getTableColumns } from "drizzle-orm";
 import { v5 as nameBasedId } from "uuid";
 import { lacksLedger, type FmsUnit } from "../fms/port";
 import { tenantOf } from "../fms/rental-ref";
+import { bulkInsert, writeTogether } from "../platform/bulk";
 import type { Db } from "../platform/database";
 import type { Site } from "../platform/facilities";
 import { saveStatus } from "./status";
@@ -15,8 +15,7 @@ const UNIT_NAMESPACE = "5b0c1f0e-6f55-4c0b-9d53-3f1d6f0c7a41";
 const LEADING_LETTERS = /^\p{L}+/u;
 
 /** Derived rather than drawn, so that phones' unit ids still hold after a restore from backup. */
-export const unitIdOf = (site: Site, ref: string) =>
-  nameBasedId(`${site.id}/${ref}`, UNIT_NAMESPACE);
+const unitIdOf = (site: Site, ref: string) => nameBasedId(`${site.id}/${ref}`, UNIT_NAMESPACE);
 
 function buildingOf(number: string, pattern = LEADING_LETTERS) {
   const match = pattern.exec(number);
@@ -70,17 +69,8 @@ const FIELDS = Object.keys(getTableColumns(units)) as (keyof UnitRow)[];
 export const differs = (row: UnitRow, last: UnitRow | undefined) =>
   FIELDS.some((field) => field !== "syncedAt" && row[field] !== last?.[field]);
 
-const COLUMNS = FIELDS.map((field) => [field, toSnakeCase(field)] as const);
-const TAKE_NEW = sql.raw(COLUMNS.map(([, name]) => `"${name}" = excluded."${name}"`).join(", "));
-
-/** One statement for any number of rows. */
 export async function writeUnits(tx: Db, site: Site, rows: UnitRow[]) {
   if (rows.length === 0) return;
-  const json = JSON.stringify(
-    rows.map((row) => Object.fromEntries(COLUMNS.map(([field, name]) => [name, row[field]]))),
-  );
-  await tx.execute(sql`
-    insert into ${units} select * from json_populate_recordset(null::${units}, ${json}::text::json)
-    on conflict (id) do update set ${TAKE_NEW}`);
+  await writeTogether(tx, bulkInsert(units, rows, "id"));
   await saveStatus(tx, site.id, { revision: randomUUID() });
 }
