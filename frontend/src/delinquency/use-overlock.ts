@@ -1,8 +1,8 @@
 // Putting an overlock on or taking it off, after a question that names the unit and its account.
 import { formatMoney, type Unit } from "@walkthrough/core";
-import { reasonOf } from "@/capture/reason";
 import { askToConfirm, toast } from "@/components";
 import { useSubmit } from "@/data";
+import { toastRefusal } from "@/forms/toast-refusal";
 import { lateness } from "@/units/unit-row";
 import { useDataAge } from "@/units/use-data-age";
 import { useOpenWalkId } from "@/units/use-open-walk-id";
@@ -41,7 +41,7 @@ export function useOverlock(walkId?: string) {
 
     const result = await submit("delinquency.act", { ...rentalOf(unit), type, fromWalkId });
     if (result.ok) toast.success(done(unit.number));
-    else toast.error(reasonOf(result));
+    else toastRefusal(result);
     return result.ok;
   }
 

@@ -1,9 +1,9 @@
 // Fetches a walk's report or spreadsheet from the server and opens the share sheet with it.
 import type { ComponentProps } from "react";
-import { reasonOf } from "@/capture/reason";
 import { Button, toast } from "@/components";
 import { useDownloads } from "@/data";
 import { downloadAndShare } from "@/device/share";
+import { toastRefusal } from "@/forms/toast-refusal";
 import { useOneAtATime } from "@/forms/use-one-at-a-time";
 
 interface Props extends Omit<ComponentProps<typeof Button>, "label"> {
@@ -18,7 +18,7 @@ export function DownloadButton({ walkId, format, ...button }: Props) {
 
   async function download() {
     const found = await downloads[format](walkId);
-    if (!found.ok) return toast.error(reasonOf(found));
+    if (!found.ok) return toastRefusal(found);
     await downloadAndShare(found.value).catch(() =>
       toast.error(`The ${name} didn't download. Check your connection and try again.`),
     );

@@ -6,7 +6,7 @@ import {
   type WalkSummary,
 } from "@walkthrough/core";
 import { Card, Column, Icon, Row, StatusCapsule, Text } from "@/components";
-import { useAccess, useFacility } from "@/data";
+import { useFacility } from "@/data";
 import { SaveButton } from "@/forms/save-button";
 import { useCommand } from "@/forms/use-command";
 import { EMAIL_STATUSES } from "./statuses";
@@ -20,13 +20,12 @@ const DELIVERIES = {
 /** `waiting`: someone asked for the email, and this phone has yet to tell the server. */
 export function EmailCard({ walk, waiting }: { walk: WalkSummary; waiting: boolean }) {
   const { timezone, reportSettings } = useFacility();
-  const mayChoose = !useAccess("emailAnyone");
   const form = useCommand();
   const { report } = walk;
   const state = waiting ? "queued" : (report?.emailState ?? "none");
   const deliveries = report?.deliveries ?? [];
-  const failed = deliveries.filter((each) => each.state === "failed").map((each) => each.address);
-  const retry = () => form.send("report.email", { walkId: walk.id, to: mayChoose ? failed : null });
+  const failed = deliveries.some((each) => each.state === "failed");
+  const retry = () => form.send("report.email", { walkId: walk.id });
 
   function explanation() {
     if (waiting) return "It goes as soon as this phone reconnects.";
@@ -52,7 +51,7 @@ export function EmailCard({ walk, waiting }: { walk: WalkSummary; waiting: boole
       {deliveries.map((delivery) => (
         <DeliveryLine key={delivery.address} {...delivery} />
       ))}
-      {failed.length > 0 && !waiting && (
+      {failed && !waiting && (
         <SaveButton form={form} kind="secondary" size="compact" label="Retry" onPress={retry} />
       )}
     </Card>
