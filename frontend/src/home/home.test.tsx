@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 import { renderApp } from "@/data/testing/render-app";
+import { phone } from "@/testing/phone";
 import { miss, see, tap } from "@/walks/testing/steps";
 
 it("shows a manager who is shut out, what is due, and every part of the facility", async () => {
@@ -7,6 +8,12 @@ it("shows a manager who is shut out, what is due, and every part of the facility
   expect(screen.getByTestId("home-remove-overlock")).toHaveTextContent(/1Paid, still locked out/);
   expect(screen.getByRole("button", { name: /Lock check/ })).toHaveTextContent(/6 doors.*Due/);
   ["Delinquency", "Completed walks", "Templates"].forEach(see);
+});
+
+it("warns when the phone is almost full", async () => {
+  phone.freeBytes = 1e6;
+  await renderApp();
+  see("This phone is almost full");
 });
 
 it("hides what a walker may not do", async () => {

@@ -15,8 +15,8 @@ import {
 import { toastRefusal } from "@/forms/toast-refusal";
 import { useNow } from "@/hooks/use-now";
 import { useSingleTap } from "@/hooks/use-single-tap";
+import { FREQUENCY_NAMES } from "@/templates/describe";
 
-const FREQUENCY_NAMES = { daily: "Daily", weekly: "Weekly", monthly: "Monthly" };
 const NO_UNITS_YET =
   "This facility's units haven't downloaded yet. Connect for a moment, then start the walk.";
 
