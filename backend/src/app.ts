@@ -1,5 +1,6 @@
 // The one place where the domains meet: their jobs, command handlers and routes.
 import { auditRoutes } from "./audit/routes";
+import { startNewEpoch } from "./changes/epoch";
 import { changeRoutes } from "./changes/routes";
 import { delinquencyHandlers, newActions } from "./delinquency/handlers";
 import { activeHolds } from "./delinquency/holds";
@@ -76,8 +77,9 @@ export function wireDomains(platform: Platform) {
   };
 }
 
-/** Ends the work that a restored backup still thinks is waiting, so that none of it is repeated. */
+/** Ends the work that a restored backup shows as waiting, and makes phones download afresh. */
 export async function settleAfterRestore(tx: Db) {
   await settleFmsWrites(tx);
   await settleEmails(tx);
+  await startNewEpoch(tx);
 }

@@ -9,7 +9,7 @@ import { FacilityDirectory } from "./platform/facilities";
 import { JobQueue } from "./platform/job-queue";
 import { createLog } from "./platform/log";
 import { smtpMail } from "./platform/mail";
-import { openDatabase, openFiles, readEpoch, type Platform } from "./platform/platform";
+import { openDatabase, openFiles, type Platform } from "./platform/platform";
 import { createServer } from "./platform/server";
 
 export interface BackendOptions {
@@ -41,7 +41,6 @@ export async function createBackend(config: Config, options: BackendOptions = {}
     mail: smtpMail(config.smtp),
     facilities: new FacilityDirectory(config),
     log,
-    epoch: await readEpoch(database.db),
   };
   async function stopWork() {
     await jobs.stop();

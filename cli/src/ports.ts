@@ -11,3 +11,9 @@ export async function reservePort(host: string, port: number) {
     release: () => new Promise<unknown>((resolve) => holder.close(resolve)),
   };
 }
+
+export async function freePort(): Promise<number> {
+  const { port, release } = await reservePort("127.0.0.1", 0);
+  await release();
+  return port;
+}

@@ -10,7 +10,6 @@ import type { Files } from "./files";
 import type { Jobs } from "./jobs";
 import type { Mail } from "./mail";
 import { s3Files } from "./s3-files";
-import { installation } from "./tables";
 
 export interface Platform {
   config: Config;
@@ -21,8 +20,6 @@ export interface Platform {
   mail: Mail;
   facilities: FacilityDirectory;
   log: Logger;
-  /** Changes when the data is restored from a backup, which voids every cursor given out before. */
-  epoch: string;
 }
 
 /** Opens the database and brings its tables up to date. Only the driver in use is loaded. */
@@ -32,12 +29,6 @@ export async function openDatabase(
 ): Promise<Database> {
   if (databaseUrl) return (await import("./postgres")).openPostgres(databaseUrl, log);
   return (await import("./embedded-database")).openEmbeddedDatabase(dataDir, log);
-}
-
-export async function readEpoch(db: Db): Promise<string> {
-  await db.insert(installation).values({}).onConflictDoNothing();
-  const [row] = await db.select().from(installation);
-  return row!.epoch;
 }
 
 export const openFiles = ({ s3, dataDir }: Config): Files =>

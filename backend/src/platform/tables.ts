@@ -1,13 +1,7 @@
 // The people who have signed in, which every domain names, and the column type for a moment.
-import { integer, pgTable, text, timestamp, unique, uuid, jsonb } from "drizzle-orm/pg-core";
+import { pgTable, text, timestamp, unique, uuid, jsonb } from "drizzle-orm/pg-core";
 
 export const instant = () => timestamp({ withTimezone: true, mode: "date" });
-
-/** One row, which a backup leaves out. */
-export const installation = pgTable("installation", {
-  id: integer().primaryKey().default(1),
-  epoch: uuid().notNull().defaultRandom(),
-});
 
 export const users = pgTable(
   "users",
