@@ -73,5 +73,11 @@ const useStyles = themedStyles(({ card, border }) => ({
     backgroundColor: card,
   },
   section: { justifyContent: "space-between", marginTop: space.md },
-  figure: { flex: 1, alignSelf: "stretch", gap: space.xs, paddingHorizontal: space.md },
+  figure: {
+    flex: 1,
+    alignSelf: "stretch",
+    justifyContent: "space-between",
+    gap: space.xs,
+    paddingHorizontal: space.md,
+  },
 }));

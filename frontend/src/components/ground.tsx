@@ -4,7 +4,7 @@ import { Image, View } from "react-native";
 import { themedStyles, usePalette } from "@/theme";
 import glows from "../../assets/glows.png";
 
-const Grounded = createContext(false);
+export const Grounded = createContext(false);
 
 /** Nested in another, as the panes of a split view are, it draws nothing of its own. */
 export function Ground({ children }: { children: ReactNode }) {

@@ -2,6 +2,7 @@
 import type { ReactNode } from "react";
 import { Modal } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Grounded } from "./ground";
 
 export interface LayerProps {
   label: string;
@@ -20,7 +21,10 @@ export function Layer({ label, onClose, children }: LayerProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <SafeAreaProvider>{children}</SafeAreaProvider>
+      <SafeAreaProvider>
+        {/* Context crosses into a modal, but the ground of the screen under it does not. */}
+        <Grounded value={false}>{children}</Grounded>
+      </SafeAreaProvider>
     </Modal>
   );
 }
