@@ -22,7 +22,8 @@ export async function bundle(outdir: string) {
     keepNames: true,
     banner: {
       js: `import { createRequire as __createRequire } from "node:module";
-const require = __createRequire(import.meta.url), __dirname = import.meta.dirname;`,
+const require = __createRequire(import.meta.url);
+const { dirname: __dirname, filename: __filename } = import.meta;`,
     },
     logLevel: "error",
   });
