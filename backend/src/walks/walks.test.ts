@@ -1,4 +1,5 @@
 // A walk on the server: what it refuses, who may change it, and how it is listed.
+import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import {
   apply,
@@ -132,4 +133,21 @@ test("finished walks are listed newest first, by the facility's day and by walke
     id: walkerId,
     displayName,
   });
+});
+
+test("one past each stated limit is refused with that limit", async () => {
+  const ids = (count: number) => Array.from({ length: count }, () => ({ id: randomUUID() }));
+  const walkId = await beginWalk(w.walker, w.template);
+  const finish = (count: number) => command("walk.finish", { walkId, photos: ids(count) });
+  const start = startOf(
+    w.template,
+    ids(20_001).map(({ id }) => id),
+  );
+  const items = ids(1_001).map((item) => ({ ...item, text: "Look" }));
+
+  expect(await outcome(w.walker, start)).toMatch(/at most 20,000 units/);
+  expect(await outcome(w.walker, finish(501))).toMatch(/at most 500 photos/);
+  expect(await outcome(w.walker, finish(500))).toBe("applied");
+  await expect(saveTemplate(w.t, { items })).rejects.toThrow(/at most 1,000 items/);
+  await expect(apply(w.walker, ids(1_001))).rejects.toThrow(/at most 1,000 commands/);
 });
