@@ -49,7 +49,7 @@ function TaskDetail({ task }: { task: Task }) {
 
   const edit = (
     <IconButton
-      icon="pencil"
+      icon="create-outline"
       label="Edit task"
       onPress={() => router.navigate(`/task/${task.id}/edit`)}
     />

@@ -30,7 +30,7 @@ export function ItemRow({ items, index, error, onOpen, onStep }: Props) {
 
   const rename = section && (
     <IconButton
-      icon="pencil"
+      icon="create-outline"
       label={`Rename section ${section}`}
       onPress={() => onOpen("section", section)}
     />

@@ -20,7 +20,7 @@ export function QuestionFields({ name, question, onChange, errorOf }: Props) {
     <>
       <TextField
         label={`${name} text`}
-        placeholder="Gate opens and closes fully"
+        placeholder="What to check"
         autoFocus={isNew}
         value={question.text}
         onChangeText={(text) => onChange({ text })}

@@ -31,12 +31,18 @@ const FREQUENCY_OPTIONS = [
   ...FREQUENCIES.map((value) => ({ value, label: FREQUENCY_NAMES[value] })),
 ];
 
-const SCOPES: { label: string; value: UnitScope | null }[] = [
-  { label: "None", value: null },
-  { label: "All", value: { kind: "all" } },
-  { label: "By building", value: { kind: "buildings", buildings: [] } },
-  { label: "By status", value: { kind: "statuses", statuses: [] } },
-];
+const SCOPE_OPTIONS = [
+  { value: null, label: "None" },
+  { value: "all", label: "All" },
+  { value: "buildings", label: "By building" },
+  { value: "statuses", label: "By status" },
+] as const;
+
+const FRESH_SCOPES: Record<UnitScope["kind"], UnitScope> = {
+  all: { kind: "all" },
+  buildings: { kind: "buildings", buildings: [] },
+  statuses: { kind: "statuses", statuses: [] },
+};
 
 interface Props {
   editor: Editor;
@@ -98,16 +104,16 @@ function ScopeFields({ editor: { draft, change, errorOf } }: { editor: Editor })
   const units = useUnits();
   const scope = draft.unitScope;
   const doors = useMemo(() => unitsInScope(scope, units).length, [scope, units]);
-  const chosen = SCOPES.find(({ value }) => value?.kind === scope?.kind)?.value;
+  const chosen = scope?.kind ?? null;
   const error = errorOf("unitScope");
   return (
     <>
       <ChoiceField
         label="Doors to check"
         hint={scope ? `${plural(doors, "door")} today` : "A checklist only, with no lock check."}
-        options={SCOPES}
+        options={SCOPE_OPTIONS}
         value={chosen}
-        onChange={(unitScope) => unitScope !== chosen && change({ unitScope })}
+        onChange={(kind) => kind !== chosen && change({ unitScope: kind && FRESH_SCOPES[kind] })}
       />
       {scope?.kind === "buildings" && (
         <BuildingsField

@@ -55,7 +55,7 @@ function UnitSearch({ onChoose }: { onChoose: (unitId: string) => void }) {
       <CardList
         data={shown}
         query={search}
-        renderItem={({ item }) => <UnitRow unit={item} onOpen={onChoose} />}
+        renderItem={({ item }) => <UnitRow showTenant unit={item} onOpen={onChoose} />}
         ListEmptyComponent={<EmptyState icon="search" title="No units match" />}
       />
     </>

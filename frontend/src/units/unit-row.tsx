@@ -12,12 +12,18 @@ export const buildingName = ({ building }: Unit) => building && `Building ${buil
 interface Props {
   unit: UnitView;
   selected?: boolean;
+  /** During a search, which may have matched the name. */
+  showTenant?: boolean;
   onOpen: (id: string) => void;
 }
 
-export function UnitRow({ unit, selected, onOpen }: Props) {
+export function UnitRow({ unit, selected, showTenant, onOpen }: Props) {
   const refusal = refusalOf(unit);
-  const about = [unit.sizeLabel, lateness(unit) ?? unit.tenantName ?? buildingName(unit)];
+  const about = [
+    unit.sizeLabel,
+    lateness(unit) ?? buildingName(unit),
+    showTenant && unit.tenantName,
+  ];
   return (
     <ListRow
       {...UNIT_LOOKS[unit.status]}

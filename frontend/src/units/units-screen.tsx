@@ -82,7 +82,12 @@ export function UnitsScreen({ walkId, status }: { walkId?: string; status?: Unit
             query={JSON.stringify([choices, search])}
             refresher={refresher}
             renderItem={({ item }) => (
-              <UnitRow unit={item} selected={item.id === selectedId} onOpen={open} />
+              <UnitRow
+                showTenant={search !== ""}
+                unit={item}
+                selected={item.id === selectedId}
+                onOpen={open}
+              />
             )}
             ListEmptyComponent={units.length ? nothingMatches : <NoUnits />}
           />
