@@ -3,8 +3,8 @@
 import { execSync } from "node:child_process";
 import { relative } from "node:path";
 
-const { INIT_CWD = ".", npm_command: command } = process.env;
-const inCheckout = !relative(".", INIT_CWD).startsWith("..");
+const command = process.env.npm_command;
+const inCheckout = !relative(".", process.env.INIT_CWD ?? ".").startsWith("..");
 
 if (command === "pack" || command === "publish" || !inCheckout) {
   execSync("npm run -s build", { stdio: ["ignore", 2, 2] });
