@@ -7,7 +7,7 @@ import { WelcomeBackScreen } from "./welcome-back-screen";
 export function SessionNavigator() {
   const session = useSession();
 
-  // Screens that stand in for the navigator leave the address alone, so a reload keeps its place.
+  // Screens that stand in for the navigator redirect nowhere, so it opens where the reload was.
   switch (session.status) {
     case "starting":
       return (
