@@ -1,5 +1,5 @@
-// Asks before a form with unsaved changes is left, by any route: our back button, the bottom bar,
-// the iOS swipe or Android's Back.
+// Asks before a form with unsaved changes is left, by our back button, the bottom bar,
+// the iOS swipe or Android's Back. A browser's own Back is not caught.
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useCallback, useRef } from "react";
