@@ -17,7 +17,7 @@ export interface PhoneOptions {
 type Role = Parameters<Page["getByRole"]>[0];
 
 export class Phone {
-  /** Uncaught errors, and anything that the content security policy blocked. */
+  /** Uncaught errors, calls to other hosts, and anything that the content security policy blocked. */
   readonly errors: string[] = [];
   page!: Page;
 
@@ -26,6 +26,11 @@ export class Phone {
     readonly url: string,
   ) {
     context.on("weberror", (error) => this.errors.push(String(error.error().stack)));
+    context.on("request", (request) => {
+      const { protocol, hostname } = new URL(request.url());
+      const leaves = /^(http|ws)/.test(protocol) && hostname !== new URL(url).hostname;
+      if (leaves) this.errors.push(`The app called another host: ${request.url()}`);
+    });
     context.on("console", (line) => {
       if (line.text().includes("Content Security Policy")) this.errors.push(line.text());
     });
@@ -83,6 +88,14 @@ export class Phone {
   }
 
   goOnline = () => this.context.setOffline(false);
+
+  /** Ends the session on the server, with the phone none the wiser. */
+  async expireToken() {
+    const token = await this.page.evaluate("localStorage.getItem('session-token')");
+    const headers = { authorization: `Bearer ${token}` };
+    const reply = await fetch(`${this.url}/api/auth/sign-out`, { method: "POST", headers });
+    if (!reply.ok) throw new Error(await reply.text());
+  }
 
   /** Ends the app with no warning, and starts it again. */
   async kill(path?: string) {

@@ -108,3 +108,11 @@ export const withoutTapPause = (target: BrowserContext | Page) =>
     const wait = setTimeout;
     globalThis.setTimeout = (run, ms, ...rest) => wait(run, ms === 250 ? 0 : ms, ...rest);
   }`);
+
+export async function addDoor(phone: Phone, number: string) {
+  await phone.tap("Jump to…");
+  await phone.tap("Door not on the list");
+  await phone.type("Door number", number);
+  await phone.tap("Record door");
+  await phone.control("Record door").waitFor({ state: "detached" });
+}
