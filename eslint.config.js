@@ -26,6 +26,7 @@ export default defineConfig(
   {
     settings: {
       react: { version: "19.2" },
+      "import/ignore": ["node_modules"],
       "import/resolver": {
         typescript: {
           project: ["tsconfig.json", "frontend/tsconfig.json"],

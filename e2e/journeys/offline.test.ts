@@ -45,6 +45,7 @@ it("acceptance 5: a walk with 2 photos done in airplane mode syncs, and is email
   await finishWalk(phone);
 
   await phone.page.reload();
+  await phone.tap("Continue");
   const state = () => phone.page.getByTestId("completed-state").innerText();
   await eventually(state).toMatch(/completed[^]*2 pending uploads/i);
   expect(mailAbout("Airplane walk")).toEqual([]);

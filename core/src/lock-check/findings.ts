@@ -52,7 +52,7 @@ function withSighting(findings: Finding[], sighting: Sighting): Finding[] {
   const { id, kind, severity, recheck } = sighting;
   const same =
     findings.find((finding) => isOpen(finding) && finding.kind === kind) ??
-    findings.find((finding) => finding.id === id);
+    findings.find((finding) => isNamed(finding, id));
   if (!same) return [...findings, { ...sighting, state: "open", checkIds: [id], resolution: null }];
   // An undo that brings an old check back does not overrule the note that has since closed it.
   if (same.state === "resolved") return findings;

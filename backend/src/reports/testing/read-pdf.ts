@@ -22,6 +22,7 @@ const MARGIN = 20;
 
 // PDF.js trims each font's buffer with this, which Node 20 lacks, and then skips the page's images.
 if (!("transferToFixedLength" in ArrayBuffer.prototype)) {
+  // eslint-disable-next-line no-extend-native -- a polyfill, in tests only
   Object.defineProperty(ArrayBuffer.prototype, "transferToFixedLength", { value: trim });
 }
 function trim(this: ArrayBuffer, length: number) {
