@@ -1,24 +1,13 @@
 // A real S3 server on loopback: SeaweedFS, from PATH or else from conda-forge.
-import { execFileSync, spawnSync } from "node:child_process";
-import { existsSync } from "node:fs";
 import { mkdir, writeFile } from "node:fs/promises";
-import { join, resolve } from "node:path";
+import { join } from "node:path";
 import { AwsClient } from "aws4fetch";
 import { expect, vi } from "vitest";
 import { freePort } from "../ports";
+import { fromCondaForge, onPath } from "./conda";
 import { launch, PATIENCE } from "./trial-site";
 
-const onPath = (program: string) => !spawnSync(program, ["--help"]).error;
-
-function weed(): string {
-  if (onPath("weed")) return "weed";
-  const prefix = resolve(".cache/seaweedfs");
-  if (!existsSync(prefix)) {
-    if (!onPath("micromamba")) throw new Error("Put SeaweedFS's weed, or micromamba, on PATH.");
-    execFileSync("micromamba", ["create", "-qy", "-p", prefix, "-c", "conda-forge", "seaweedfs"]);
-  }
-  return join(prefix, "bin/weed");
-}
+const weed = () => (onPath("weed") ? "weed" : fromCondaForge("seaweedfs", "weed"));
 
 export async function startSeaweed(folder: string) {
   const keys = { accessKey: "test-key", secretKey: "test-secret" };
