@@ -1,4 +1,4 @@
-// Makes the README's picture from the running demo: `npm run build && npx tsx scripts/screenshots.ts`.
+// Makes the README's picture from the running demo: `npm run screenshots`.
 import { STARTER_TEMPLATES } from "@walkthrough/core";
 import sharp from "sharp";
 import { launchChromium } from "../e2e/testing/chromium";

@@ -65,5 +65,3 @@ export async function createBackend(config: Config, options: BackendOptions = {}
     throw error;
   }
 }
-
-export type Backend = Awaited<ReturnType<typeof createBackend>>;

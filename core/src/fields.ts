@@ -3,7 +3,7 @@ import { z } from "zod";
 import { formatCount } from "./format";
 
 /** Counts as a person would more nearly than `length` does: an emoji is one, not two. */
-export const characterCount = (text: string): number => [...text].length;
+const characterCount = (text: string): number => [...text].length;
 
 /** PostgreSQL can store neither NUL nor half an emoji, and a note is worth more than either. */
 const storable = (text: string) => text.replaceAll("\0", "").replace(/[\ud800-\udfff]/gu, "\ufffd");

@@ -33,15 +33,6 @@ function wallClock(at: Instant, timeZone: string): dayjs.Dayjs {
   return dayjs.utc(Date.UTC(year, month - 1, date, hour % 24, minute, second));
 }
 
-export function isTimeZone(name: string): boolean {
-  try {
-    formatterFor(name);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 /** `pattern` is a dayjs format. */
 export const formatInZone = (at: Instant, timeZone: string, pattern: string): string =>
   wallClock(at, timeZone).format(pattern);

@@ -55,8 +55,6 @@ function clientFor(apiUrl: string, token: string) {
   };
 }
 
-export type Client = ReturnType<typeof clientFor>;
-
 /** Starts with every facility's units read, and no templates, walks or tasks. */
 export async function startSite({ doors = 60, ...options }: SiteOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), "walkthrough-e2e-"));

@@ -43,5 +43,3 @@ export async function startSandbox({ appUrl, sites, now, ...options }: SandboxOp
     throw error;
   }
 }
-
-export type Sandbox = Awaited<ReturnType<typeof startSandbox>>;

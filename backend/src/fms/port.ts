@@ -1,7 +1,7 @@
 // The one interface through which the backend knows a facility management system.
 // A call throws FmsRefusal when the FMS says no, and FmsOutage when it gives no usable answer.
 
-export interface FmsRental {
+interface FmsRental {
   /** See rental-ref.ts. */
   ref: string;
   /** Absent when the FMS left the tenant's record out this time. */
@@ -36,7 +36,7 @@ export interface UnitReading {
   problems: string[];
 }
 
-export interface ContactNote {
+interface ContactNote {
   /** Our uuid, which travels in the text so that the note can be found again. */
   id: string;
   rentalRef: string;

@@ -41,7 +41,7 @@ function bareServer({ config, log }: Platform) {
 
 export type Api = ReturnType<typeof bareServer>;
 
-export interface RouteInfo {
+interface RouteInfo {
   method: string;
   /** Without the /api prefix. */
   url: string;

@@ -3,7 +3,7 @@
 import Papa from "papaparse";
 import { pastedLines, type PastedLine } from "./pasted-lines";
 
-export interface PastedItem {
+interface PastedItem {
   text: string;
   section: string | null;
   hint: string | null;

@@ -52,7 +52,7 @@ export function aCommand<Type extends CommandType>(type: Type, data: CommandInpu
   return checked.value as unknown as CommandOf<Type>;
 }
 
-export const ITEMS: TemplateItem[] = [
+const ITEMS: TemplateItem[] = [
   {
     id: "gate",
     text: "Gate opens",

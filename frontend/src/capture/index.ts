@@ -1,5 +1,4 @@
 // Notes and photos: taking them, and showing them.
-export { CameraFlow } from "./camera-flow";
 export { CaptureButtons } from "./capture-buttons";
 export { NoteComposer } from "./note-composer";
 export { NoteList } from "./note-list";

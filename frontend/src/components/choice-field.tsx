@@ -1,6 +1,4 @@
-// One choice among a few, as chips: labelled in a form, or as equal segments that switch a view.
-import { StyleSheet } from "react-native";
-import { space } from "@/theme";
+// One choice among a few, as chips under a label.
 import { Chip } from "./chip";
 import { Field, type FieldProps } from "./field";
 import type { IconName } from "./icon";
@@ -13,37 +11,22 @@ interface ChoiceProps<T> {
   onChange: (value: T) => void;
 }
 
-export function ChoiceField<T>({ hint, error, ...choice }: ChoiceProps<T> & FieldProps) {
+export function ChoiceField<T>(props: ChoiceProps<T> & FieldProps) {
+  const { label, hint, error, options, value, onChange } = props;
   return (
-    <Field label={choice.label} hint={hint} error={error}>
-      <Choices {...choice} />
+    <Field label={label} hint={hint} error={error}>
+      <Row role="radiogroup" aria-label={label} wrap>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
     </Field>
   );
 }
-
-export function Segments<T>(props: ChoiceProps<T>) {
-  return <Choices {...props} equal />;
-}
-
-function Choices<T>(props: ChoiceProps<T> & { equal?: boolean }) {
-  const { label, options, value, onChange, equal } = props;
-  return (
-    <Row role="radiogroup" aria-label={label} wrap={!equal}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          icon={option.icon}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={equal && styles.equal}
-        />
-      ))}
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  equal: { flex: 1, alignSelf: "stretch", paddingHorizontal: space.sm },
-});

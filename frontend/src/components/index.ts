@@ -4,7 +4,7 @@ export { Brand } from "./brand";
 export { ActionButton, Button, IconButton } from "./button";
 export { Card, FigureCard, SectionTitle } from "./card";
 export { Chip, ChipRow } from "./chip";
-export { ChoiceField, Segments } from "./choice-field";
+export { ChoiceField } from "./choice-field";
 export { askToConfirm, askToDiscard, ConfirmHost } from "./confirm";
 export { CrashScreen } from "./crash-screen";
 export { DateField } from "./date-field";

@@ -93,5 +93,3 @@ export async function startFmsSimulators(options: Options = {}) {
     })),
   };
 }
-
-export type FmsSimulators = Awaited<ReturnType<typeof startFmsSimulators>>;

@@ -22,7 +22,7 @@ export interface Tenant {
   phone: string;
 }
 
-export interface Rental {
+interface Rental {
   key: number;
   tenant: Tenant;
   /** The day number of the last day paid for, while the tenant is behind. */

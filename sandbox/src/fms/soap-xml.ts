@@ -1,6 +1,6 @@
 // The XML of the fmsA simulator: a .NET DataSet inside a SOAP 1.1 envelope.
 
-export type Row = Record<string, string | number | boolean | undefined>;
+type Row = Record<string, string | number | boolean | undefined>;
 export type Tables = Record<string, Row[]>;
 
 const ENTITIES = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;", "'": "&apos;" };

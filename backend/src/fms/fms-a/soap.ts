@@ -60,7 +60,7 @@ function failureOf(operation: string, row: unknown) {
   return new FmsRefusal(message || `The FMS refused with code ${code}`);
 }
 
-export function readDataSet(operation: string, { status, body: xml }: HttpReply): Tables {
+function readDataSet(operation: string, { status, body: xml }: HttpReply): Tables {
   const body = bodyOf(xml);
   if (body?.Fault) throw new FmsOutage("down", fault.safeParse(body.Fault).data?.faultstring);
   if (status !== 200) throw new FmsOutage("down", `HTTP ${status}`);

@@ -34,7 +34,7 @@ function parse(json: string) {
   }
 }
 
-export function readReply({ status, body }: HttpReply): Record<string, unknown> {
+function readReply({ status, body }: HttpReply): Record<string, unknown> {
   const reply = status === 204 ? {} : parse(body);
   const meta = failure.safeParse(reply).data?.meta;
   if (meta && status < 500 && Object.values(ERROR_CODES).includes(meta.error_code)) {

@@ -1,2 +1,5 @@
 // The entry of the thread that draws reports. The package bundles it as report-worker.js.
-export { drawReport as default } from "./document";
+import { drawReport } from "./document";
+
+/** @public Piscina calls it. */
+export default drawReport;

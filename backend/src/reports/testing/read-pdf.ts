@@ -1,7 +1,7 @@
 // Reads a PDF back as its reader would see it: the text of each page, and its photos.
 import { extractImages, getDocumentProxy } from "unpdf";
 
-export interface PdfImage {
+interface PdfImage {
   page: number;
   width: number;
   height: number;
