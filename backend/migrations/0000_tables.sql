@@ -128,6 +128,7 @@ CREATE TABLE "report_deliveries" (
 	"address" text NOT NULL,
 	"typed" boolean NOT NULL,
 	"mailing_id" uuid NOT NULL,
+	"handover_id" uuid,
 	"state" text NOT NULL,
 	"reason" text,
 	"queued_at" timestamp with time zone NOT NULL,
@@ -152,6 +153,11 @@ CREATE TABLE "settings" (
 	"kind" text NOT NULL,
 	"value" jsonb,
 	CONSTRAINT "settings_owner_id_kind_pk" PRIMARY KEY("owner_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "task_mirrors" (
+	"task_id" uuid PRIMARY KEY NOT NULL,
+	"seen" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tasks" (
@@ -196,7 +202,8 @@ CREATE TABLE "templates" (
 --> statement-breakpoint
 CREATE TABLE "fms_attempts" (
 	"write_id" text PRIMARY KEY NOT NULL,
-	"count" integer NOT NULL
+	"count" integer NOT NULL,
+	"unanswered_since" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "fms_statuses" (

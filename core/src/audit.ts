@@ -39,6 +39,7 @@ const SERVER_ACTIONS = {
   "report.failed": "Could not email the report",
   "task.open": "Opened a task",
   "task.import": "Brought a task from the FMS",
+  "task.follow": "The FMS changed a task",
   "fms.accepted": "The FMS accepted",
   "fms.rejected": "The FMS refused",
 } as const;

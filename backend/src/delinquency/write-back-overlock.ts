@@ -13,7 +13,7 @@ import type { Site } from "../platform/facilities";
 import type { Platform } from "../platform/platform";
 import { settingsOf } from "../settings/settings";
 import { differs, toRow, writeUnits } from "../units/copy";
-import { accepted, type Verdict } from "../units/outbox";
+import { accepted, type Attempt, type Verdict } from "../units/outbox";
 import { units, type UnitRow } from "../units/tables";
 import { activeHolds } from "./holds";
 
@@ -43,11 +43,12 @@ export async function sendOverlock(
   site: Site,
   fms: Fms,
   action: DelinquencyAction,
-  triedBefore: boolean,
+  attempt: Attempt,
 ): Promise<Verdict> {
   const { db, clock } = platform;
   const overlocked = action.type === "overlock";
-  if (!fms.setOverlock) throw new FmsRefusal("This FMS doesn't accept overlocks from the app");
+  const { setOverlock } = fms;
+  if (!setOverlock) throw new FmsRefusal("This FMS doesn't accept overlocks from the app");
 
   const stored = await unitOf(db, action);
   const unit = await fms.readUnit(stored.fmsUnitRef, dayInZone(clock.now(), site.timezone));
@@ -60,13 +61,15 @@ export async function sendOverlock(
   const row = await remember(platform, site, unit, stored);
   if (overlocked ? row.status === "overlocked" : unit.overlocked === false) {
     const remark = overlocked ? "This unit is already overlocked" : removalObstacle(row);
-    return accepted(triedBefore ? null : remark);
+    return accepted(attempt.triedBefore ? null : remark);
   }
-  // Nothing stands in the way of letting a customer back in.
-  const obstacle = overlocked && (await obstacleTo(db, site, action, row));
-  if (obstacle) throw new FmsRefusal(obstacle);
-
-  await fms.setOverlock(unit.ref, overlocked);
+  // A refusal waits for an unanswered write too, which would otherwise land after it.
+  await attempt.write(async () => {
+    // Nothing stands in the way of letting a customer back in.
+    const obstacle = overlocked && (await obstacleTo(db, site, action, row));
+    if (obstacle) throw new FmsRefusal(obstacle);
+    await setOverlock(unit.ref, overlocked);
+  });
   await remember(platform, site, { ...unit, overlocked }, row);
   return accepted();
 }

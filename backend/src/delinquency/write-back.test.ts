@@ -6,7 +6,13 @@ import { rowsOf } from "../platform/database";
 import { apply, command } from "../sync/testing/commands";
 import { createTestApp, type TestApp } from "../testing/test-app";
 import { settleAfterRestore } from "../units/after-restore";
-import { listUnits, loadUnits, pullToRefresh, restoreFms } from "../units/testing/load-units";
+import {
+  listUnits,
+  loadUnits,
+  passMinutes,
+  pullToRefresh,
+  restoreFms,
+} from "../units/testing/load-units";
 import { delinquencyActions } from "./tables";
 
 let t: TestApp;
@@ -178,6 +184,19 @@ describe("an overlock", () => {
     expect((await inApp(unit))?.status).toBe("occupied");
   });
 
+  it("ends not overlocked when it lands late, after the tenant has paid and it was removed", async () => {
+    const unit = await lateUnit();
+    t.fms.setFaults("demo-b", { nextWrite: "commit-late" });
+    const verdicts = await act(unit, "overlock", "remove_overlock");
+    await t.runJobs();
+    t.fms.act("north", unit.number, { type: "pay" });
+    await passMinutes(t, 1);
+    expect(await verdicts()).toEqual(["pending", "pending"]);
+    await passMinutes(t, 5);
+    expect(await verdicts()).toEqual(["accepted", "accepted"]);
+    expect(inFms(unit)?.overlocked).toBe(false);
+  });
+
   it("holds up only its own unit when it can never be sent", async () => {
     const [stuck, other] = [await lateUnit(), await lateUnit()];
     t.fms.act("north", stuck.number, { type: "garble" });
@@ -228,6 +247,22 @@ describe.each([
       expect.stringMatching(/^Call \(.+\): Will pay <Friday> \[/),
     ]);
   });
+
+  it.each(["commit-late", "drop-request"] as const)(
+    "is noted once after %s, and meanwhile holds up no other unit",
+    async (nextWrite) => {
+      const [unit, other] = [await lateUnit(facilityId), await lateUnit(facilityId)];
+      t.fms.setFaults(connection, { nextWrite });
+      const verdicts = await act(unit, "contact");
+      const otherVerdicts = await act(other, "contact");
+      await t.runJobs();
+      await passMinutes(t, 2);
+      expect([await verdicts(), await otherVerdicts()]).toEqual([["pending"], ["accepted"]]);
+      await passMinutes(t, 14);
+      expect(await verdicts()).toEqual(["accepted"]);
+      expect(inFms(unit)?.notes).toHaveLength(1);
+    },
+  );
 
   it("never reaches the unit's next tenant", async () => {
     const unit = await lateUnit(facilityId);

@@ -8,7 +8,13 @@ import type { Site } from "../platform/facilities";
 import type { Platform } from "../platform/platform";
 import { openTask } from "../tasks/mirror-records";
 import { writeBackRequest } from "../units/jobs";
-import { accepted, rejectedIfRefused, type Outbox, type Verdict } from "../units/outbox";
+import {
+  accepted,
+  rejectedIfRefused,
+  type Attempt,
+  type Outbox,
+  type Verdict,
+} from "../units/outbox";
 import { delinquencyActions } from "./tables";
 import { sendOverlock, unitOf } from "./write-back-overlock";
 
@@ -18,12 +24,13 @@ const NOUNS = {
   remove_overlock: "unlocking of",
 };
 
-async function sendContact(site: Site, fms: Fms, action: DelinquencyAction, triedBefore: boolean) {
+async function sendContact(site: Site, fms: Fms, action: DelinquencyAction, attempt: Attempt) {
   const { id, rentalRef, method, outcome, createdByName, createdAt } = action;
   const how = method ? CONTACT_METHOD_NAMES[method] : "Contact";
   const heading = `${how} (${createdByName}, ${formatDateTime(createdAt, site.timezone)})`;
   const note = { id, rentalRef, text: outcome ? `${heading}: ${outcome}` : heading };
-  if (!(triedBefore && (await fms.hasContact(note)))) await fms.logContact(note);
+  const isThere = attempt.triedBefore && (await fms.hasContact(note));
+  if (!isThere) await attempt.write(() => fms.logContact(note));
   return accepted();
 }
 
@@ -74,11 +81,11 @@ export const delinquencyOutbox: Outbox = async (platform, site, fms) => {
   return waiting.map((action) => ({
     id: action.id,
     key: action.unitId,
-    async send(triedBefore) {
+    async send(attempt) {
       const sending =
         action.type === "contact"
-          ? sendContact(site, fms, action, triedBefore)
-          : sendOverlock(platform, site, fms, action, triedBefore);
+          ? sendContact(site, fms, action, attempt)
+          : sendOverlock(platform, site, fms, action, attempt);
       await settle(platform, site, action, await sending.catch(rejectedIfRefused));
     },
   }));

@@ -91,6 +91,15 @@ describe.each(SYSTEMS)("%s", (system) => {
     ]);
   });
 
+  it("knows that a write which was cut off may still land, and that one turned away cannot", async () => {
+    const { simulator, fms, read } = await simulated(system);
+    const note = noteFor((await read()).find(isLate)!);
+    simulator.setFaults("main", { nextWrite: "commit-late" });
+    await expect(fms.logContact(note)).rejects.toMatchObject({ unanswered: true });
+    simulator.setFaults("main", { mode: "down" });
+    await expect(fms.logContact(note)).rejects.toMatchObject({ unanswered: false });
+  });
+
   it("tells a refusal, with its reason, from a failure", async () => {
     const { simulator, fms, read } = await simulated(system);
     const note = noteFor((await read()).find(isLate)!);
@@ -132,7 +141,10 @@ describe.each(SYSTEMS)("%s", (system) => {
     simulator.setFaults("main", { mode: "no-units" });
     await expect(read()).rejects.toMatchObject({ kind: "empty" });
     simulator.setFaults("main", { delayMs: 600_000 });
-    await expect(readWithin({ callMs: 20 })).rejects.toMatchObject({ kind: "slow" });
+    await expect(readWithin({ callMs: 20 })).rejects.toMatchObject({
+      kind: "slow",
+      unanswered: true,
+    });
     await simulator.close();
     await expect(read()).rejects.toMatchObject({ kind: "unreachable" });
   });
@@ -191,7 +203,7 @@ describe("fmsB alone", () => {
   it("creates, lists and completes a task under our id", async () => {
     const tasks = (await simulated("fmsB")).fms.tasks!;
     const ourId = randomUUID();
-    const ref = await tasks.create(ourId, task);
+    const { ref } = await tasks.create(ourId, task);
     expect(await tasks.list()).toEqual([{ ...task, ref, ourId, completedAt: null }]);
     await tasks.complete(ref);
     expect(await tasks.list()).toMatchObject([{ completedAt: expect.any(Date) }]);

@@ -15,12 +15,18 @@ const OUTAGES = {
 
 /** No usable answer came. A write may or may not have happened. */
 export class FmsOutage extends Error {
+  readonly retryAfterSeconds: number;
+  /** The request may have reached the FMS, which may still be working on it. */
+  readonly unanswered: boolean;
+
   constructor(
     readonly kind: keyof typeof OUTAGES,
     detail?: string,
-    readonly retryAfterSeconds = 0,
+    { retryAfterSeconds = 0, unanswered = false } = {},
   ) {
     super(detail ? `${OUTAGES[kind]} (${detail})` : OUTAGES[kind]);
+    this.retryAfterSeconds = retryAfterSeconds;
+    this.unanswered = unanswered;
   }
 }
 

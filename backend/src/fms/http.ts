@@ -18,6 +18,13 @@ export type Send = (request: HttpRequest) => Promise<HttpReply>;
 /** The longest reply, an fmsA list of 12,000 units, is a few megabytes. */
 const LIMITS = { callMs: 30_000, totalMs: 30 * 60_000, replyBytes: 64 * 2 ** 20 };
 
+const NEVER_CONNECTED = new Set<unknown>([
+  "ECONNREFUSED",
+  "ENOTFOUND",
+  "EAI_AGAIN",
+  "UND_ERR_CONNECT_TIMEOUT",
+]);
+
 async function readBody(response: Response, limit: number) {
   const chunks: Uint8Array[] = [];
   let size = 0;
@@ -30,13 +37,15 @@ async function readBody(response: Response, limit: number) {
 }
 
 function outageOf({ status, headers }: Response) {
-  const wait = Math.min(3_600, Math.ceil(Number(headers.get("retry-after"))) || 0);
-  if (status === 429) return new FmsOutage("throttled", undefined, wait);
+  const retryAfterSeconds = Math.min(3_600, Math.ceil(Number(headers.get("retry-after"))) || 0);
+  if (status === 429) return new FmsOutage("throttled", undefined, { retryAfterSeconds });
   if (status === 401) return new FmsOutage("logon");
   // Following it would hand the logon to another address.
   if (status >= 300 && status < 400) return new FmsOutage("garbled", "a redirect");
   // A 500 may hold a SOAP Fault, which is the adapter's to read.
-  return status > 500 ? new FmsOutage("down", `HTTP ${status}`, wait) : undefined;
+  if (status <= 500) return undefined;
+  // Any but 503 comes from a gateway that has stopped waiting.
+  return new FmsOutage("down", `HTTP ${status}`, { retryAfterSeconds, unanswered: status !== 503 });
 }
 
 /** `totalMs` bounds all the calls together, so that a job ends before its queue gives it up. */
@@ -55,8 +64,9 @@ export function httpSender(limits: Partial<typeof LIMITS> = {}): Send {
       return { status: response.status, body };
     } catch (error) {
       if (error instanceof FmsOutage) throw error;
-      if (signal.aborted) throw new FmsOutage("slow");
-      throw new FmsOutage("unreachable", (error as { cause?: { code?: string } }).cause?.code);
+      if (signal.aborted) throw new FmsOutage("slow", undefined, { unanswered: true });
+      const code = (error as { cause?: { code?: string } }).cause?.code;
+      throw new FmsOutage("unreachable", code, { unanswered: !NEVER_CONNECTED.has(code) });
     }
   };
 }

@@ -61,8 +61,7 @@ export interface FmsTask extends TaskFields {
 export interface FmsTasks {
   /** Every task, or an outage: a task that is missing here is not in the FMS. */
   list(): Promise<FmsTask[]>;
-  /** Answers the new task's ref. */
-  create(ourId: string, task: TaskFields): Promise<string>;
+  create(ourId: string, task: TaskFields): Promise<FmsTask>;
   complete(ref: string): Promise<void>;
 }
 
@@ -75,6 +74,6 @@ export interface Fms {
   readUnit(ref: string, today: string): Promise<FmsUnit | null>;
   logContact(note: ContactNote): Promise<void>;
   hasContact(note: ContactNote): Promise<boolean>;
-  setOverlock?(unitRef: string, overlocked: boolean): Promise<void>;
+  setOverlock?: (unitRef: string, overlocked: boolean) => Promise<void>;
   tasks?: FmsTasks;
 }

@@ -1,4 +1,5 @@
 // Sends mail through the operator's SMTP server, and says what became of each recipient.
+import { Readable } from "node:stream";
 import nodemailer from "nodemailer";
 import type { SmtpSettings } from "./config";
 
@@ -13,13 +14,20 @@ export interface Message {
 
 export interface RecipientOutcome {
   address: string;
-  /** `deferred` is worth another try; `refused` is not. */
-  status: "accepted" | "deferred" | "refused";
+  /** Only `deferred` is worth another try. An `unconfirmed` message may well have arrived. */
+  status: "accepted" | "deferred" | "refused" | "unconfirmed";
   reason?: string;
 }
 
+export const UNCONFIRMED =
+  "The mail server was handed this email but never confirmed it. Retry if it did not arrive.";
+
 export interface Mail {
-  send(message: Message): Promise<RecipientOutcome[]>;
+  /**
+   * A server takes a message only when the dot that ends it arrives. `beforeHandover` runs when
+   * all else has been written, and stops the message if it throws.
+   */
+  send(message: Message, beforeHandover?: () => Promise<void>): Promise<RecipientOutcome[]>;
   /** Connects and logs in, and throws if either fails. */
   verify(): Promise<unknown>;
 }
@@ -48,7 +56,7 @@ const errorFor = (address: string, errors: SmtpError[] = []) =>
   errors.find(({ recipient }) => recipient?.toLowerCase() === address.toLowerCase());
 
 export function smtpMail({ host, port, security, user, password, from }: SmtpSettings): Mail {
-  const transport = nodemailer.createTransport({
+  const options = {
     host,
     port,
     secure: security === "tls",
@@ -57,13 +65,26 @@ export function smtpMail({ host, port, security, user, password, from }: SmtpSet
     auth: user === undefined ? undefined : { user, pass: password },
     connectionTimeout: 15_000,
     greetingTimeout: 15_000,
-    socketTimeout: 60_000,
+    // RFC 5321 gives a server this long to confirm a message.
+    socketTimeout: 600_000,
     disableFileAccess: true,
     disableUrlAccess: true,
-  });
+  };
 
   return {
-    async send(message) {
+    async send(message, beforeHandover) {
+      let isHandedOver = false;
+      async function* withHandover(body: AsyncIterable<Buffer>) {
+        yield* body;
+        await beforeHandover?.();
+        isHandedOver = true;
+      }
+      // Nothing reads the stream until the server has agreed to DATA, and its end writes the dot.
+      const transport = nodemailer.createTransport(options).use("stream", (mail, done) => {
+        mail.message.processFunc((body) => Readable.from(withHandover(body)));
+        done();
+      });
+
       // As objects, so that a comma in an address can't be read as a second recipient.
       const to = message.to.map((address) => ({ name: "", address }));
       try {
@@ -75,11 +96,18 @@ export function smtpMail({ host, port, security, user, password, from }: SmtpSet
         });
       } catch (thrown) {
         const error = thrown as SmtpError;
+        if (isHandedOver && !error.responseCode) {
+          return message.to.map((address) => ({
+            address,
+            status: "unconfirmed",
+            reason: UNCONFIRMED,
+          }));
+        }
         return message.to.map((address) =>
           failure(address, errorFor(address, error.rejectedErrors) ?? error),
         );
       }
     },
-    verify: () => transport.verify(),
+    verify: () => nodemailer.createTransport(options).verify(),
   };
 }

@@ -40,6 +40,8 @@ export const deliveries = pgTable(
     typed: boolean().notNull(),
     /** Shared by the recipients of one message, and kept across retries: its Message-ID. */
     mailingId: uuid().notNull(),
+    /** Set just before the message's last byte goes to SMTP, after which it may have arrived. */
+    handoverId: uuid(),
     state: text().$type<Delivery["state"]>().notNull(),
     reason: text(),
     queuedAt: instant().notNull(),

@@ -1,5 +1,4 @@
-// Brings in the FMS's open tasks, and completes ours when the FMS has. It never reopens one.
-import { LIMITS } from "@walkthrough/core";
+// Brings in the FMS's open tasks, and follows their edits and completions. It never reopens one.
 import { and, eq } from "drizzle-orm";
 import { aboutTask, FMS_ACTOR, recordEvents } from "../audit/events";
 import { mirrorsTasks } from "../fms";
@@ -8,26 +7,19 @@ import { indexBy } from "../fms/values";
 import type { Db } from "../platform/database";
 import type { Site } from "../platform/facilities";
 import type { Platform } from "../platform/platform";
-import { units } from "../units/tables";
+import { asColumns, editedFields, followEdits, rememberFmsCopy } from "./mirror-edits";
 import { openTask } from "./mirror-records";
-import { tasks } from "./tables";
+import { taskMirrors, tasks } from "./tables";
 
-async function bringIn(tx: Db, site: Site, task: FmsTask, now: Date) {
-  const [unit] = await tx
-    .select({ id: units.id })
-    .from(units)
-    .where(and(eq(units.facilityId, site.id), eq(units.fmsUnitRef, task.unitRef ?? "")));
+async function bringIn(tx: Db, site: Site, remote: FmsTask, now: Date) {
   const fields = {
+    ...(await asColumns(tx, site.id, remote)),
     facilityId: site.id,
-    title: task.title,
-    description: task.description?.slice(0, LIMITS.noteLength),
-    dueDate: task.dueDate,
-    priority: task.priority,
-    unitId: unit?.id,
-    fmsTaskRef: task.ref,
+    fmsTaskRef: remote.ref,
     fmsResult: "accepted" as const,
   };
-  await openTask(tx, fields, { action: "task.import", actor: FMS_ACTOR, now });
+  const id = await openTask(tx, fields, { action: "task.import", actor: FMS_ACTOR, now });
+  await rememberFmsCopy(tx, id, remote);
 }
 
 async function completeAsFms(tx: Db, id: string, remote: FmsTask, now: Date) {
@@ -53,8 +45,9 @@ export async function importTasks({ db, clock }: Platform, site: Site, fms: Fms)
   if (!fms.tasks || !mirrorsTasks(site)) return;
   const remotes = indexBy(await fms.tasks.list(), (task) => task.ref);
   const ours = await db
-    .select({ id: tasks.id, state: tasks.state, ref: tasks.fmsTaskRef })
+    .select({ id: tasks.id, state: tasks.state, ref: tasks.fmsTaskRef, seen: taskMirrors.seen })
     .from(tasks)
+    .leftJoin(taskMirrors, eq(taskMirrors.taskId, tasks.id))
     .where(eq(tasks.facilityId, site.id));
   const byId = indexBy(ours, (task) => task.id);
   const byRef = indexBy(ours, (task) => task.ref ?? "");
@@ -64,8 +57,13 @@ export async function importTasks({ db, clock }: Platform, site: Site, fms: Fms)
     const task = byId.get(remote.ourId ?? "") ?? byRef.get(remote.ref);
     if (!task && !remote.completedAt) {
       await db.transaction((tx) => bringIn(tx, site, remote, clock.now()));
-    } else if (task?.state === "open" && remote.completedAt) {
-      await db.transaction((tx) => completeAsFms(tx, task.id, remote, clock.now()));
     }
+    if (task?.state !== "open") continue;
+    const { id, seen, ref } = task;
+    if (seen && ref === remote.ref && editedFields(seen, remote).length) {
+      await db.transaction((tx) => followEdits(tx, id, { seen, remote }, clock.now()));
+    }
+    if (remote.completedAt)
+      await db.transaction((tx) => completeAsFms(tx, id, remote, clock.now()));
   }
 }

@@ -14,10 +14,11 @@ interface Origin {
 }
 
 export async function openTask(tx: Db, fields: Fields, { action, actor, now }: Origin) {
-  const [task] = await tx
+  const id = randomUUID();
+  const opened = await tx
     .insert(tasks)
     .values({
-      id: randomUUID(),
+      id,
       priority: "normal",
       state: "open",
       createdBy: actor.id,
@@ -26,8 +27,11 @@ export async function openTask(tx: Db, fields: Fields, { action, actor, now }: O
       ...fields,
     })
     .returning();
-  if (!task) return;
-  await recordEvents(tx, now, [
-    { action, actor, ...aboutTask(task), detail: { summary: task.title } },
-  ]);
+  const detail = { summary: fields.title };
+  await recordEvents(
+    tx,
+    now,
+    opened.map((task) => ({ action, actor, ...aboutTask(task), detail })),
+  );
+  return id;
 }

@@ -1,8 +1,10 @@
 import type { Task } from "@walkthrough/core";
+import { eq } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, expect, it } from "vitest";
+import { auditEvents } from "../audit/tables";
 import { apply, command } from "../sync/testing/commands";
 import { createTestApp, type TestApp } from "../testing/test-app";
-import { loadUnits, pullToRefresh, restoreFms } from "../units/testing/load-units";
+import { loadUnits, passMinutes, pullToRefresh, restoreFms } from "../units/testing/load-units";
 
 let t: TestApp;
 beforeAll(async () => {
@@ -103,6 +105,37 @@ it("brings in the desk's open task once, and then its completion", async () => {
   await pullToRefresh(t, "north");
   expect(await inApp("Bulbs")).toMatchObject([
     { state: "completed", completedBy: "fms", completedAt },
+  ]);
+});
+
+it.each(["commit-late", "drop-request"] as const)("makes one task after %s", async (nextWrite) => {
+  t.fms.setFaults("demo-b", { nextWrite });
+  await complete(await create(nextWrite));
+  await t.runJobs();
+  await passMinutes(t, 16);
+  expect(inFms(nextWrite)).toMatchObject([DONE]);
+  expect(await inApp(nextWrite)).toMatchObject([{ fmsResult: "accepted" }]);
+});
+
+it("follows the desk's edits, but keeps a field that was edited here, and says so", async () => {
+  const taskId = await create("Gutter");
+  await t.runJobs();
+  const edit = { taskId, title: "East gutter", priority: "low" as const, description: "Leaks" };
+  await apply(t.as("manager"), [command("task.edit", edit)]);
+  t.fms.editTask("north", "Gutter", { title: "West gutter", priority: "high" });
+  await pullToRefresh(t, "north");
+  await pullToRefresh(t, "north");
+
+  expect(await inApp("East gutter")).toMatchObject([{ priority: "high", description: "Leaks" }]);
+  const events = await t.platform.db
+    .select()
+    .from(auditEvents)
+    .where(eq(auditEvents.action, "task.follow"));
+  expect(events.map(({ detail }) => detail)).toEqual([
+    {
+      summary:
+        'East gutter. Its title to "West gutter", but the edit made here was kept; its priority to "high"',
+    },
   ]);
 });
 

@@ -2,6 +2,7 @@
 import type { FmsResult, Task } from "@walkthrough/core";
 import { isNotNull } from "drizzle-orm";
 import { date, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { TaskFields } from "../fms/port";
 import { changedIn, isoInstant } from "../platform/columns";
 
 export const tasks = pgTable(
@@ -38,3 +39,9 @@ export const tasks = pgTable(
     index("tasks_changed").on(table.facilityId, table.changedIn),
   ],
 );
+
+/** The FMS's copy of a task, as we last saw it. */
+export const taskMirrors = pgTable("task_mirrors", {
+  taskId: uuid().primaryKey(),
+  seen: jsonb().$type<TaskFields>().notNull(),
+});

@@ -46,4 +46,6 @@ export const fmsStatuses = pgTable("fms_statuses", {
 export const fmsAttempts = pgTable("fms_attempts", {
   writeId: text().primaryKey(),
   count: integer().notNull(),
+  /** When a call went out that the FMS may still be working on. */
+  unansweredSince: instant(),
 });

@@ -28,7 +28,7 @@ export function handleFmsJobs(platform: Platform, { outboxes, afterRefresh }: Do
     const fms = openFms(site);
     if (work.kind === "write") {
       const waiting = await Promise.all(outboxes.map((outbox) => outbox(platform, site, fms)));
-      return sendWrites(db, waiting.flat());
+      return sendWrites(platform, waiting.flat());
     }
     const status = await loadStatus(db, site.id);
     if (Number(status?.attemptedAt) > work.unlessSince) return;

@@ -31,10 +31,17 @@ function found<T>(what: string, value: T | undefined): T {
 }
 
 export function controlsOf(world: World) {
-  const siteOf = (id: string) =>
-    found(
+  function siteOf(id: string) {
+    world.backlog.catchUp();
+    return found(
       `site ${id}`,
       world.sites.find((it) => it.spec.id === id),
+    );
+  }
+  const openTask = (site: Site, title: string) =>
+    found(
+      `open task "${title}"`,
+      site.tasks.find((it) => it.title === title && !it.completedAt),
     );
   const connectionOf = (id: string) =>
     found(
@@ -70,10 +77,16 @@ export function controlsOf(world: World) {
       return task;
     },
 
+    editTask(siteId: string, title: string, edit: Partial<Site["tasks"][number]>) {
+      const site = siteOf(siteId);
+      const task = Object.assign(openTask(site, title), edit);
+      world.save(site);
+      return task;
+    },
+
     completeTask(siteId: string, title: string) {
       const site = siteOf(siteId);
-      const open = site.tasks.find((it) => it.title === title && !it.completedAt);
-      const task = found(`open task "${title}"`, open);
+      const task = openTask(site, title);
       task.completedAt = world.now().toISOString();
       world.save(site);
       return task;

@@ -15,14 +15,19 @@ export const faultsSchema = z.strictObject({
     "redirect",
   ]),
   delayMs: z.coerce.number().int().min(0).max(600_000),
-  /** `fail` answers 500 and does nothing; `drop-reply` commits, then hangs up. */
-  nextWrite: z.enum(["accept", "refuse", "fail", "drop-reply"]),
+  /**
+   * `fail` answers 500 and does nothing. The last three hang up: `drop-reply` has committed,
+   * `commit-late` will in three minutes, and `drop-request` never will.
+   */
+  nextWrite: z.enum(["accept", "refuse", "fail", "drop-reply", "commit-late", "drop-request"]),
   /** Lose a row between pages, as when one is removed while they are read. */
   shiftPages: z.boolean(),
 });
 export type Faults = z.infer<typeof faultsSchema>;
 
 export const NO_FAULTS: Faults = { mode: "up", delayMs: 0, nextWrite: "accept", shiftPages: false };
+
+const LATE_MS = 3 * 60_000;
 
 export const REFUSAL = "The ledger is locked for end-of-day closing";
 
@@ -40,7 +45,26 @@ export interface Exchange {
   failure(status: number, message: string): Answer;
 }
 
-export async function answer(reply: FastifyReply, faults: Faults, exchange: Exchange) {
+/** Work that is put off, on the simulators' clock. */
+export function backlogOn(now: () => Date) {
+  const waiting: { due: number; work(): unknown }[] = [];
+  return {
+    add: (work: () => unknown) => void waiting.push({ due: +now() + LATE_MS, work }),
+    /** Call before anything reads a site. */
+    catchUp() {
+      while (waiting[0] && waiting[0].due <= +now()) waiting.shift()?.work();
+    },
+  };
+}
+export type Backlog = ReturnType<typeof backlogOn>;
+
+export async function answer(
+  reply: FastifyReply,
+  faults: Faults,
+  backlog: Backlog,
+  exchange: Exchange,
+) {
+  backlog.catchUp();
   const send = ({ status, body }: Answer) => {
     const sent = faults.mode === "cut-short" ? body.slice(0, body.length * 0.8) : body;
     return reply.code(status).type(exchange.contentType).send(sent);
@@ -64,8 +88,9 @@ export async function answer(reply: FastifyReply, faults: Faults, exchange: Exch
   faults.nextWrite = "accept";
   if (nextWrite === "refuse") return send(exchange.refusal());
   if (nextWrite === "fail") return send(exchange.failure(500, "Internal error"));
-  const served = exchange.serve();
-  if (nextWrite === "accept") return send(served);
+  if (nextWrite === "accept") return send(exchange.serve());
+  if (nextWrite === "drop-reply") exchange.serve();
+  if (nextWrite === "commit-late") backlog.add(() => exchange.serve());
   reply.hijack().raw.destroy();
   return reply;
 }

@@ -92,7 +92,7 @@ export function restServer(world: World) {
         );
         if (!connection) return reply.code(401).send(failure(401, 2, "Unknown consumer").body);
         connection.calls++;
-        return answer(reply, connection.faults, {
+        return answer(reply, connection.faults, world.backlog, {
           contentType: "application/json",
           isWrite: method !== "GET",
           serve: () => orFailure(() => serve(world, connection, route, request)),

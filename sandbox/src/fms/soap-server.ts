@@ -61,7 +61,7 @@ export function soapServer(world: World) {
 
       busy.add(connection);
       reply.raw.once("close", () => busy.delete(connection));
-      return answer(reply, connection.faults, {
+      return answer(reply, connection.faults, world.backlog, {
         contentType: "text/xml; charset=utf-8",
         isWrite: name === "TenantNoteInsert_v2",
         serve,

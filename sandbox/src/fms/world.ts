@@ -2,7 +2,7 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { isDeepStrictEqual } from "node:util";
-import { NO_FAULTS, type Faults } from "./faults";
+import { backlogOn, NO_FAULTS, type Backlog, type Faults } from "./faults";
 import { generateSite } from "./generate";
 import { dayAt, type Site, type SiteSpec } from "./site";
 
@@ -17,6 +17,7 @@ export interface Connection {
 export interface World {
   connections: Connection[];
   sites: Site[];
+  backlog: Backlog;
   now(): Date;
   today(site: Site): number;
   /** Call after changing a site. */
@@ -48,6 +49,7 @@ export function openWorld(specs: SiteSpec[], now: () => Date, dataDir?: string):
       calls: 0,
       sites: sites.filter((site) => site.spec.connection === id),
     })),
+    backlog: backlogOn(now),
     now,
     today: (site) => dayAt(site.spec, now()),
     save(site) {

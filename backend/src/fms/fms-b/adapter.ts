@@ -8,7 +8,6 @@ import { tenantOf } from "../rental-ref";
 import { readRows, ref } from "../values";
 import { noteBody, notesPath, noteText, overlockWrite, taskBody, taskRow } from "./assumed";
 import { required, restClient, type RestConnection } from "./rest";
-import { identified } from "./rows";
 import { readUnit, readUnits } from "./units";
 
 /** A phone sends the reference, and it must not be able to steer the path. */
@@ -50,7 +49,7 @@ export function fmsB(connection: RestConnection, facility: string, send: Send): 
       list: () => wholeList("tasks", "/tasks", taskRow),
       async create(ourId, task) {
         const reply = await client.call("POST", "/tasks", taskBody(ourId, task));
-        return required("task", identified, reply.task).id;
+        return required("task", taskRow, reply.task);
       },
       complete: async (taskRef) =>
         void (await client.call("PUT", `/tasks/${taskRef}/complete`, {})),

@@ -31,3 +31,11 @@ export async function restoreFms(t: TestApp) {
   await t.advance(5 * MINUTE_MS);
   await t.runJobs();
 }
+
+/** A minute at a time, so that each retry runs when it would. */
+export async function passMinutes(t: TestApp, minutes: number) {
+  for (let passed = 0; passed < minutes; passed++) {
+    await t.advance(MINUTE_MS);
+    await t.runJobs();
+  }
+}
