@@ -26,10 +26,10 @@ export function saveTemplate(
     if (latest && baseVersion !== latest.version) {
       // The same save again, as when its reply was lost.
       if (isDeepStrictEqual(wording(latest), wording(draft))) return latest;
-      if (typeof baseVersion === "number") {
-        const message = `${latest.savedByName} saved version ${latest.version} while you were editing`;
-        throw refuse("template_changed", { field: "baseVersion", message });
-      }
+      const message = baseVersion
+        ? `${latest.savedByName} saved version ${latest.version} while you were editing`
+        : `This template exists already. To replace it, send baseVersion ${latest.version}`;
+      throw refuse("template_changed", { field: "baseVersion", message });
     }
 
     const now = clock.now();

@@ -96,6 +96,12 @@ test("an empty template is refused, and a save whose reply was lost makes no sec
   expect(await saveTemplate(w.t, edit)).toEqual(await saveTemplate(w.t, edit));
 });
 
+test("a save that names no base version never replaces a template", async () => {
+  const { id, name } = await saveTemplate(w.t);
+  await expect(saveTemplate(w.t, { id, name: "Closing" })).rejects.toThrow(/send baseVersion 1/);
+  expect(await saveTemplate(w.t, { id })).toMatchObject({ name, version: 1 });
+});
+
 test("another phone can carry on an unfinished walk, until it is discarded", async () => {
   const start = startOf(w.harborTemplate);
   const collector = w.t.as("collector");
