@@ -2,16 +2,18 @@
 import type { ReactNode } from "react";
 import { Modal } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useBrowserBack } from "@/device/browser-exits";
 import { Grounded } from "./ground";
 
 export interface LayerProps {
   label: string;
-  /** Also called by Android's Back and the Escape key. */
+  /** Also called by Android's or a browser's Back, and the Escape key. */
   onClose: () => void;
   children: ReactNode;
 }
 
 export function Layer({ label, onClose, children }: LayerProps) {
+  useBrowserBack(onClose);
   return (
     <Modal
       transparent

@@ -1,5 +1,6 @@
 // What opens over a screen: a full-window overlay, or a sheet, which is a dialog on a wide window.
 // Each is open for as long as it is rendered.
+import { useUnloadWarning } from "@/device/browser-exits";
 import { useWide } from "@/hooks/use-wide";
 import { IconButton } from "./button";
 import { askToDiscard, ConfirmHost } from "./confirm";
@@ -18,6 +19,7 @@ export function Overlay({ children, ...layer }: LayerProps) {
 /** With `unsaved`, every way of closing the sheet asks first. */
 export function Sheet({ unsaved, onClose, ...panel }: PanelProps & { unsaved?: boolean }) {
   const wide = useWide();
+  useUnloadWarning(Boolean(unsaved));
 
   async function close() {
     if (!unsaved || (await askToDiscard())) onClose();

@@ -1,5 +1,6 @@
 // What a browser needs before the app loads.
 import { config } from "zod";
+import "./browser-exits";
 
 // Zod would compile its parsers with eval, which the content security policy forbids.
 config({ jitless: true });

@@ -2,10 +2,16 @@
 import { Stack } from "expo-router";
 import { EmptyState, ErrorState, LoadingState, Screen, toast } from "@/components";
 import { useCurrentFacility, useSession, useSyncEvents } from "@/data";
+import { useKeptAddress } from "@/device/kept-address";
 import { WelcomeBackScreen } from "./welcome-back-screen";
 
 export function SessionNavigator() {
   const session = useSession();
+  useKeptAddress(
+    session.status === "signed_in"
+      ? !session.confirmed
+      : ["starting", "other_tab", "broken"].includes(session.status),
+  );
 
   // Screens that stand in for the navigator redirect nowhere, so it opens where the reload was.
   switch (session.status) {

@@ -4,6 +4,7 @@ import { GuardedScreen } from "@/access/guarded";
 import { ChoiceField, DetailHeader, Screen, TextField } from "@/components";
 import { useFacility } from "@/data";
 import { SaveButton } from "@/forms/save-button";
+import { wholeNumberIn } from "@/forms/whole-number";
 import { useSettingsForm } from "./use-settings-form";
 
 const TITLE = "Facility settings";
@@ -30,7 +31,7 @@ function FacilitySettingsForm() {
   const form = useSettingsForm(unsaved, ["overlockAfterDays"]);
 
   function save() {
-    const overlockAfterDays = days.trim() ? Number(days) : null;
+    const overlockAfterDays = days.trim() ? wholeNumberIn(days) : null;
     return form.save("settings.facility", {
       facilityId: facility.id,
       vacantLock,

@@ -11,6 +11,7 @@ import { useState } from "react";
 import { askToConfirm, Button, Sheet, TextField } from "@/components";
 import { ButtonPair } from "@/forms/button-pair";
 import { SuggestedTextField } from "@/forms/suggested-text-field";
+import { wholeNumberIn } from "@/forms/whole-number";
 import { movedTo, sectionsOf, settled } from "./item-order";
 import { FollowUpFields, QuestionFields } from "./question-fields";
 
@@ -39,7 +40,7 @@ export function ItemSheet({ id, items, onChange, onAddAt, onClose }: Props) {
   const edit = (part: Partial<TemplateItem>) =>
     onChange(items.map((each) => (each === item ? { ...item, ...part } : each)));
 
-  const target = position?.trim() ? Number(position) - 1 : index;
+  const target = position?.trim() ? wholeNumberIn(position) - 1 : index;
   const hasPlace = items[target] !== undefined;
   const placed = () =>
     hasPlace && target !== index ? movedTo(items, index, target) : settled(items, index);

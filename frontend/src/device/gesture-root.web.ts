@@ -1,0 +1,2 @@
+// A browser recognises gestures itself, so its bundle is spared the library.
+export { View as GestureRoot } from "react-native";

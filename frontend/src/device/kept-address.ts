@@ -1,0 +1,2 @@
+// A phone has no address bar to keep right. See the web twin.
+export const useKeptAddress: (keep: boolean) => void = () => undefined;
