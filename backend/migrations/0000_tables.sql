@@ -12,8 +12,8 @@ CREATE TABLE "audit_events" (
 	"actor_id" text NOT NULL,
 	"actor_name" text NOT NULL,
 	"flags" text[],
-	"detail" jsonb NOT NULL,
-	"digest" text
+	"detail" json NOT NULL,
+	"sent_data" json
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (

@@ -135,14 +135,17 @@ export const isCommandType = (type: unknown): type is CommandType =>
 
 export const envelopeSchema = z.object({ id: uuid, type: z.enum(COMMAND_TYPES), at: instant });
 
+/** A phone's times are in this form already, and converting one costs as much as checking it. */
+const inUtc = (at: string) => (/\.\d{3}Z$/.test(at) ? at : new Date(at).toISOString());
+
 /** An error inside `data` names its field without that prefix: `title`, not `data.title`. */
-export function checkCommand(input: unknown): Checked<Command> {
-  const envelope = check(envelopeSchema, input);
+export function checkCommand(input: unknown, checkPart = check): Checked<Command> {
+  const envelope = checkPart(envelopeSchema, input);
   if (!envelope.ok) return envelope;
   const { id, type, at } = envelope.value;
-  const data = check(COMMAND_DATA[type], (input as { data?: unknown }).data ?? {});
+  const data = checkPart(COMMAND_DATA[type], (input as { data?: unknown }).data ?? {});
   if (!data.ok) return data;
-  const command = { id, type, at: new Date(at).toISOString(), data: data.value };
+  const command = { id, type, at: inUtc(at), data: data.value };
   return { ok: true, value: command as Command };
 }
 

@@ -2,7 +2,7 @@
 // and where a walk's answers and checks are kept. A trigger refuses to change or delete a row.
 import type { AuditFlag } from "@walkthrough/core";
 import { isNotNull } from "drizzle-orm";
-import { bigint, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { bigint, index, json, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { isoInstant } from "../platform/columns";
 
 export type EntityType =
@@ -38,12 +38,15 @@ export const auditEvents = pgTable(
     actorId: text().notNull(),
     actorName: text().notNull(),
     flags: text().array().$type<AuditFlag[]>(),
-    detail: jsonb().$type<Record<string, unknown>>().notNull(),
-    /** Of the command as it was sent. Null for the server's own events. */
-    digest: text(),
+    /** Only ever read whole, so it is kept as text, which is quicker to write than `jsonb`. */
+    detail: json().$type<Record<string, unknown>>().notNull(),
+    /** A command's data as it was sent, if the server added to it. */
+    sentData: json().$type<Record<string, unknown>>(),
   },
   (table) => [
     index("audit_events_walk").on(table.walkId, table.unitId),
     index("audit_events_unit").on(table.unitId).where(isNotNull(table.unitId)),
   ],
 );
+
+export type NewEvent = typeof auditEvents.$inferInsert;

@@ -75,7 +75,7 @@ export const batchFindings: WorkingSet<Findings> = {
     const byDoor = new Map(keys.map((key): [string, Finding[]] => [key, []]));
     if (byDoor.size === 0) return { byDoor, units: new Map(), stored: new Set() };
 
-    await lock(tx, "door", keys);
+    await lock(tx, { door: keys });
     const unlistedAt = doors.filter(({ unitId }) => !unitId).map((door) => door.facilityId);
     const unlisted = and(isNull(findings.unitId), isAnyOf(findings.facilityId, unlistedAt));
     const stored = await tx

@@ -8,20 +8,24 @@ import type { SignedInUser } from "../platform/signed-in-user";
 import { admit, asObserver, invalid, notFound } from "../sync/access";
 import { cachedVersion } from "../templates/versions";
 import { homesOf } from "../units/homes";
-import { findWalk } from "../walks/rows";
+import type { WalkRow } from "../walks/tables";
 import { requireWalker } from "../walks/working-set";
 import type { PhotoForm } from "./form";
 
 /** Nothing that this checks can change afterwards, so it needs no lock. */
-export async function placeUpload(platform: Platform, user: SignedInUser, form: PhotoForm) {
+export async function placeUpload(
+  platform: Platform,
+  user: SignedInUser,
+  form: PhotoForm,
+  walk: WalkRow | null,
+) {
   const { db, facilities } = platform;
   const { walkId = null, unitId = null, itemId, noteId } = form;
   requireSubject(form);
 
-  const walk = walkId ? await findWalk(db, walkId) : undefined;
   const home = unitId ? (await homesOf(platform, db, [unitId])).get(unitId) : undefined;
   const site = walkId
-    ? admit(asObserver(user), walk && facilities.get(walk.facilityId), "reviewWalks", "walkId")
+    ? admit(asObserver(user), facilities.get(walk?.facilityId ?? ""), "reviewWalks", "walkId")
     : admit(asObserver(user), facilities.get(home ?? ""), "view", "unitId");
   if (unitId && home !== site.id) throw notFound("unitId");
 

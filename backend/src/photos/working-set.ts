@@ -27,7 +27,7 @@ export const batchPhotos: WorkingSet<Photos> = {
       .filter((id) => storedWalks.has(id));
     if (ids.length + walkIds.length === 0) return { byId: new Map(), changed: new Map() };
 
-    await lock(batch.tx, "photo", ids);
+    await lock(batch.tx, { photo: ids });
     const rows = await batch.tx
       .select(photoRowColumns)
       .from(photos)

@@ -1,7 +1,7 @@
 // File storage in a local folder.
-import { mkdir, open, opendir, readFile, rm } from "node:fs/promises";
+import { randomUUID } from "node:crypto";
+import { mkdir, open, opendir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import writeFileAtomic from "write-file-atomic";
 import { checkedKey, type Files } from "./files";
 import { during } from "./outage";
 
@@ -25,6 +25,21 @@ function nullIfMissing(error: NodeJS.ErrnoException) {
   throw error;
 }
 
+/** Written aside and then renamed, so that a crash leaves the whole file or none of it. */
+async function writeDurably(path: string, bytes: Uint8Array) {
+  const draft = `${path}.${randomUUID()}`;
+  const write = () => writeFile(draft, bytes, { flush: true });
+  try {
+    const isFolderMissing = (await write().catch(nullIfMissing)) === null;
+    if (isFolderMissing) await makeFolder(dirname(path)).then(write);
+    await rename(draft, path);
+  } catch (error) {
+    await rm(draft, { force: true });
+    throw error;
+  }
+  await syncFolder(dirname(path));
+}
+
 async function* keysUnder(folder: string, prefix: string): AsyncIterable<string> {
   for await (const entry of (await opendir(folder).catch(nullIfMissing)) ?? []) {
     if (entry.isDirectory()) yield* keysUnder(join(folder, entry.name), `${prefix}${entry.name}/`);
@@ -37,11 +52,7 @@ export function diskFiles(root: string): Files {
   return {
     async put(key, bytes) {
       const path = pathOf(key);
-      await during("storage", async () => {
-        await makeFolder(dirname(path));
-        await writeFileAtomic(path, Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
-        await syncFolder(dirname(path));
-      });
+      await during("storage", () => writeDurably(path, bytes));
     },
     async get(key) {
       const path = pathOf(key);

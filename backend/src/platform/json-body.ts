@@ -15,14 +15,15 @@ function inspect(parent: Record<string, unknown>, path: string[], acceptsNul: bo
     const message = `The body is nested more than ${DEEPEST} levels deep.`;
     throw refuse("malformed", { field: "body", message });
   }
-  for (const key of Object.keys(parent)) {
+  for (const key in parent) {
     const value = parent[key];
     path.push(key);
     if (key === "__proto__") {
       throw refuse("malformed", { field: path.join("."), message: "That name is not allowed." });
     } else if (typeof value === "string") {
       if (!acceptsNul && value.includes("\0")) throw nulRefusal(path.join("."));
-      parent[key] = value.replace(LONE_SURROGATE, "\ufffd");
+      const mended = value.replace(LONE_SURROGATE, "\ufffd");
+      if (mended !== value) parent[key] = mended;
     } else if (typeof value === "object" && value !== null) {
       inspect(value as Record<string, unknown>, path, acceptsNul);
     }

@@ -9,12 +9,13 @@ const KINDS = ["record", "door", "photo"] as const;
 /** Keys share this many locks of each kind, so that no batch can fill PostgreSQL's lock table. */
 const STRIPES = 1024;
 
-export async function lock(tx: Db, kind: (typeof KINDS)[number], keys: Iterable<string>) {
-  const stripes = new Set(Array.from(new Set(keys), (key) => crc32(key) % STRIPES));
-  if (stripes.size === 0) return;
-  const ordered = sql.param([...stripes].sort((a, b) => a - b));
-  await tx.execute(
-    sql`select pg_advisory_xact_lock(${KINDS.indexOf(kind)}, stripe)
-        from unnest(${ordered}::int[]) as stripe`,
+type Keys = Partial<Record<(typeof KINDS)[number], Iterable<string>>>;
+
+export async function lock(tx: Db, keys: Keys) {
+  const stripes = KINDS.flatMap((kind, rank) =>
+    Array.from(new Set(keys[kind]), (key) => rank * STRIPES + (crc32(key) % STRIPES)),
   );
+  if (stripes.length === 0) return;
+  const ordered = sql.param([...new Set(stripes)].sort((a, b) => a - b));
+  await tx.execute(sql`select pg_advisory_xact_lock(unnest(${ordered}::bigint[]))`);
 }

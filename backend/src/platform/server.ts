@@ -4,7 +4,6 @@ import { join } from "node:path";
 import compress from "@fastify/compress";
 import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
-import { check } from "@walkthrough/core";
 import fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -21,6 +20,7 @@ import { addGate } from "./gate";
 import { healthRoutes } from "./health";
 import { readJson } from "./json-body";
 import type { Platform } from "./platform";
+import { quickCheck } from "./quick-check";
 import type { Authenticate } from "./signed-in-user";
 import { serveWebApp } from "./web-app";
 
@@ -92,7 +92,7 @@ export async function createServer(platform: Platform, parts: ServerParts) {
   const routes: RouteInfo[] = [];
 
   server.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const checked = check(schema, input);
+    const checked = quickCheck(schema, input);
     return checked.ok ? { value: checked.value } : { error: refuse("invalid", ...checked.errors) };
   });
   // Response schemas type and document a reply. Parsing 10,000 units again would triple its cost.

@@ -1,5 +1,4 @@
 // Applies commands in one transaction: lock, recognise replays, load, run the handlers, write.
-import { hash } from "node:crypto";
 import {
   holdsBack,
   orderingKey,
@@ -7,14 +6,15 @@ import {
   type Command,
   type CommandResult,
 } from "@walkthrough/core";
-import { auditEvents } from "../audit/tables";
-import { bulkInsert, isAnyOf } from "../platform/bulk";
+import { auditEvents, type NewEvent } from "../audit/tables";
+import { bulkInsert } from "../platform/bulk";
 import { MINUTE_MS } from "../platform/clock";
 import type { Db } from "../platform/database";
 import { Refusal, refuse } from "../platform/errors";
 import { lock } from "../platform/locks";
 import { Batch, type Sender } from "./batch";
 import { handlerFor, type CommandTable } from "./handler";
+import { earlierEvents, isReplay } from "./replays";
 
 export interface Delivery extends Sender {
   table: CommandTable;
@@ -47,24 +47,16 @@ const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 const isCommand = (read: Entry["read"]): read is Command => "type" in read;
 
-/** The same for two commands only if one user sent the same thing twice. */
-const digestOf = ({ type, at, data }: Command, userId: string) =>
-  hash("sha256", JSON.stringify([userId, type, at, data]), "base64url").slice(0, 22);
-
-async function knownDigests(tx: Db, commands: Command[]) {
-  const { id, digest } = auditEvents;
-  const ids = commands.map((command) => command.id);
-  const rows = await tx.select({ id, digest }).from(auditEvents).where(isAnyOf(id, ids));
-  return new Map(rows.map((row) => [row.id, row.digest]));
-}
-
-function flagsFor({ user, now, sentAt }: Delivery, { at }: Command, facilityId: string) {
-  const flags: AuditFlag[] = [];
-  const offset = sentAt ? Math.abs(Date.parse(sentAt) - now.getTime()) : 0;
-  const lead = Date.parse(at) - now.getTime();
-  if (Math.max(offset, lead) > CLOCK_TOLERANCE_MS) flags.push("clock_wrong");
-  if (!user.facilityIds.includes(facilityId)) flags.push("access_ended");
-  return flags.length ? flags : undefined;
+/** Gives the function that says what was unusual about a command of this delivery. */
+function flagger({ user, now, sentAt }: Delivery) {
+  const isClockOff = !!sentAt && Math.abs(Date.parse(sentAt) - now.getTime()) > CLOCK_TOLERANCE_MS;
+  const latestPlausible = new Date(now.getTime() + CLOCK_TOLERANCE_MS).toISOString();
+  return ({ at }: Command, facilityId: string) => {
+    const flags: AuditFlag[] = [];
+    if (isClockOff || at > latestPlausible) flags.push("clock_wrong");
+    if (!user.facilityIds.includes(facilityId)) flags.push("access_ended");
+    return flags.length ? flags : undefined;
+  };
 }
 
 /** `heldKeys` are the ordering keys that earlier commands of the request have held back. */
@@ -77,42 +69,49 @@ export async function applyEntries(
   const { table, user, now } = delivery;
   const commands = entries.map(({ read }) => read).filter(isCommand);
   // Locking first makes a simultaneous replay wait, and then find that it is one.
-  await lock(tx, "record", commands.map(orderingKey));
-  const known = await knownDigests(tx, commands);
+  await lock(tx, { record: commands.map(orderingKey) });
+  const known = await earlierEvents(tx, commands);
   const fresh = commands.filter(({ id }) => !known.has(id));
   const batch = new Batch(delivery, tx, now, fresh);
   await batch.load(table.workingSets);
 
   const held = new Set(heldKeys);
-  const events: (typeof auditEvents.$inferInsert)[] = [];
+  const events: NewEvent[] = [];
+  const flagsFor = flagger(delivery);
   const receivedAt = now.toISOString();
 
   async function judge({ sent, read: command }: Entry): Promise<Verdict> {
     if (!isCommand(command)) return command;
     const { id, type, at, data } = command;
-    const digest = digestOf(command, user.id);
-    if (known.has(id)) return known.get(id) === digest ? APPLIED : ID_TAKEN;
+    const earlier = known.get(id);
+    if (earlier) return isReplay(earlier, command, user.id) ? APPLIED : ID_TAKEN;
     if (held.size > 0 && held.has(orderingKey(sent))) return RETRY;
     try {
       const subject = await handlerFor(table, type).apply(command, batch);
-      events.push({
+      const { facilityId, entityType, entityId, walkId, unitId, detail = data } = subject;
+      const event: NewEvent = {
         id,
         at,
         receivedAt,
+        walkId,
+        unitId,
+        facilityId,
+        entityType,
+        entityId,
         action: type,
         actorId: user.id,
         actorName: user.displayName,
-        flags: flagsFor(delivery, command, subject.facilityId),
-        digest,
-        detail: data,
-        ...subject,
-      });
+        flags: flagsFor(command, facilityId),
+        detail,
+        sentData: detail === data ? null : data,
+      };
+      events.push(event);
+      known.set(id, event);
+      return APPLIED;
     } catch (error) {
       if (error instanceof Refusal) return rejected(error);
       throw error;
     }
-    known.set(id, digest);
-    return APPLIED;
   }
 
   const verdicts: Verdict[] = [];

@@ -9,6 +9,7 @@ import {
 import { refuse, type ErrorCode } from "../platform/errors";
 import { isOutage } from "../platform/outage";
 import type { Platform } from "../platform/platform";
+import { quickCheck } from "../platform/quick-check";
 import type { SignedInUser } from "../platform/signed-in-user";
 import { applyEntries, rejected, RETRY, type Delivery, type Entry, type Verdict } from "./apply";
 import type { CommandTable } from "./handler";
@@ -18,7 +19,7 @@ type Sent = Entry["sent"];
 function entryFor(sent: Sent): Entry {
   // A newer app's command waits for a newer server.
   if (typeof sent.type === "string" && !isCommandType(sent.type)) return { sent, read: RETRY };
-  const checked = checkCommand(sent);
+  const checked = checkCommand(sent, quickCheck);
   return {
     sent,
     read: checked.ok ? checked.value : rejected(refuse("invalid", ...checked.errors)),

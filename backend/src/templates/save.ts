@@ -20,7 +20,7 @@ export function saveTemplate(
 ): Promise<Template> {
   const { id, facilityId, name } = draft;
   return db.transaction(async (tx) => {
-    await lock(tx, "record", [`${facilityId}/${id}`]);
+    await lock(tx, { record: [`${facilityId}/${id}`] });
     const [latest] = await latestVersions(tx, facilityId, id);
 
     if (latest && baseVersion !== latest.version) {

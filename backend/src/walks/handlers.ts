@@ -27,7 +27,7 @@ const about = ({ id, facilityId }: WalkRow, unitId?: string, detail?: Subject["d
     entityId: id,
     walkId: id,
     unitId,
-    ...(detail && { detail }),
+    detail,
   }) satisfies Subject;
 
 function start(command: CommandOf<"walk.start">, batch: Batch) {

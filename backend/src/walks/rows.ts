@@ -27,7 +27,7 @@ export async function authorizeWalk(
 }
 
 /** The lock that the walk's commands and uploads hold. Take it before any other. */
-export const lockWalk = (tx: Db, id: string) => lock(tx, "record", [id]);
+export const lockWalk = (tx: Db, id: string) => lock(tx, { record: [id] });
 
 /** Makes the walk show in `GET /changes`, for a change to something that is listed with it. */
 export async function touchWalk(tx: Db, id: string) {
