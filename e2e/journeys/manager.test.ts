@@ -1,5 +1,5 @@
 // What a manager sets up and reviews: templates, report settings, corrections and email.
-import type { Page, Template, WalkDetail } from "@walkthrough/core";
+import type { Facility, Page, Template, WalkDetail } from "@walkthrough/core";
 import { expect, it } from "vitest";
 import { eventually, setUpJourneys } from "../testing/journey";
 
@@ -53,11 +53,8 @@ it("makes a template from a paste, through a kill and another manager's save", a
 });
 
 it("sets recipients, then corrects a walk and emails it until everyone has it", async () => {
-  const { id: templateId } = await site.manager.addTemplate({ name: "Noon", items: ["Gate"] });
-  const start = { facilityId: "north", templateId, templateVersion: 1, deviceTz: "UTC" };
-  const walkId = await site.manager.send("walk.start", start);
-  await site.manager.send("walk.answer", { walkId, itemId: "item-1", result: "pass" });
-  await site.manager.send("walk.finish", { walkId });
+  const template = await site.manager.addTemplate({ name: "Noon", items: ["Gate"] });
+  const walkId = await site.manager.walk(template);
 
   const phone = await openPhone({ login: "manager" });
   await phone.tap("More", "tab");
@@ -93,4 +90,35 @@ it("sets recipients, then corrects a walk and emails it until everyone has it", 
   ]);
   const { notes } = await site.manager.get<WalkDetail>(`/walks/${walkId}`);
   expect(notes).toMatchObject([{ text: "The gate did stick", correction: true }]);
+});
+
+it("sends a facility's reports to its own recipients alone, until it follows the default again", async () => {
+  const settings = { autoEmail: true, reportRecipients: ["district@example.com"] };
+  const facilityId = "harbor";
+  await site.manager.send("settings.reports", { facilityId, scope: "organization", settings });
+  const settingsAtHarbor = async () =>
+    (await site.manager.get<Page<Facility>>("/facilities")).items.find(
+      ({ id }) => id === facilityId,
+    )?.reportSettings;
+  const phone = await openPhone({ login: "manager", facility: facilityId });
+  async function switchDefault(recipients?: string) {
+    await phone.tap("More", "tab");
+    await phone.tap(/This facility's reports/);
+    await phone.tap("Use the organization's default", "switch");
+    if (recipients) await phone.type("Recipients", recipients);
+    await phone.tap("Save settings");
+  }
+
+  await switchDefault("Harbor@example.com");
+  await eventually(settingsAtHarbor).toMatchObject({ facility: { autoEmail: true } });
+  const before = site.inbox.messages.length;
+  await site.manager.walk(
+    await site.manager.addTemplate({ facilityId, name: "Dusk", items: ["Gate"] }),
+  );
+  await eventually(() => site.inbox.messages.slice(before).flatMap(({ to }) => to)).toEqual([
+    "harbor@example.com",
+  ]);
+
+  await switchDefault();
+  await eventually(settingsAtHarbor).toEqual({ organization: settings, facility: null });
 });

@@ -147,7 +147,40 @@ it("acceptance 9: a task needs a title, and completing one sets completedAt", as
   await eventually(async () => (await saved())?.completedAt).toMatch(/^\d{4}-.*Z$/);
 });
 
-it("keeps the units, and says whether the FMS or the connection is down", async () => {
+it("gives a task the unit that was found by its tenant's name", async () => {
+  const unit = (await unitsNow()).findLast(({ tenantName }) => tenantName)!;
+  const phone = await openPhone({ login: "walker" });
+  await phone.tap("Tasks", "tab");
+  await phone.tap("New task");
+  await phone.type("Title", "Change the bulb");
+  await phone.tap("Choose a unit");
+  await phone.control("Search unit or tenant", "searchbox").fill(unit.tenantName!.toUpperCase());
+  await rows(phone).getByText(unit.number, { exact: true }).click();
+  await phone.control(`Unit ${unit.number}`).waitFor();
+  await phone.tap("Save task");
+  await eventually(() => site.manager.get("/tasks?facilityId=north")).toMatchObject({
+    items: expect.arrayContaining([
+      expect.objectContaining({ title: "Change the bulb", unitId: unit.id }),
+    ]),
+  });
+});
+
+it("blocks an overlock with a hold from another phone, until a manager clears it", async () => {
+  const { id: unitId, rentalRef, number } = await lateUnit();
+  await site.manager.send("hold.set", { unitId, rentalRef: rentalRef!, reason: "Bankruptcy" });
+  const phone = await openPhone({ login: "manager" });
+  await openUnit(phone, number);
+  await phone.see("This tenant is on hold: Bankruptcy");
+  expect(await phone.control("Overlock").isDisabled()).toBe(true);
+
+  await phone.tap("Clear hold");
+  await phone.see("Reason for the hold: Bankruptcy");
+  await phone.tap("Clear hold");
+  await overlock(phone, number);
+  await eventually(() => inFms(number)).toMatchObject({ overlocked: true });
+});
+
+it("keeps the units, and says whether the FMS, our server or the connection is down", async () => {
   const phone = await openPhone({ login: "collector", facility: "harbor" });
   await phone.tap("Units", "tab");
   site.fms.setFaults("demo-a", { mode: "down" });
@@ -157,6 +190,12 @@ it("keeps the units, and says whether the FMS or the connection is down", async 
   };
   await eventually(afterRefresh).toBe(1);
   await phone.see(/^60 of 60/);
+
+  await phone.context.route("**/api/**", (route) => route.fulfill({ status: 503, json: {} }));
+  await phone.tap("Refresh");
+  await phone.see(/^Our server is down, data from /);
+  expect(await phone.text(/^FMS is down/).count()).toBe(0);
+  await phone.context.unrouteAll();
 
   await phone.goOffline();
   await phone.tap("Refresh");

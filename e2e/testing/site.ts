@@ -25,17 +25,32 @@ function clientFor(apiUrl: string, token: string) {
     return (await response.json()) as Reply;
   }
 
+  /** Sends one command as a phone would, and gives its id. */
+  async function send<Type extends CommandType>(
+    type: Type,
+    data: CommandInput<Type>,
+  ): Promise<string> {
+    const command = { id: randomUUID(), type, at: new Date().toISOString(), data };
+    const { results } = await call<any>("/sync", { commands: [command] });
+    if (results[0].status !== "applied") throw new Error(JSON.stringify(results[0]));
+    return command.id;
+  }
+
   return {
     token,
     get: <Reply = any>(path: string) => call<Reply>(path),
     post: <Reply = any>(path: string, body: object = {}) => call<Reply>(path, body),
 
-    /** Sends one command as a phone would, and gives its id. */
-    async send<Type extends CommandType>(type: Type, data: CommandInput<Type>): Promise<string> {
-      const command = { id: randomUUID(), type, at: new Date().toISOString(), data };
-      const { results } = await call<any>("/sync", { commands: [command] });
-      if (results[0].status !== "applied") throw new Error(JSON.stringify(results[0]));
-      return command.id;
+    send,
+
+    /** Passes every item of a checklist and finishes. Gives the walk's id. */
+    async walk({ facilityId, id: templateId, version: templateVersion, items }: Template) {
+      const start = { facilityId, templateId, templateVersion, deviceTz: "UTC" };
+      const walkId = await send("walk.start", start);
+      for (const { id: itemId } of items)
+        await send("walk.answer", { walkId, itemId, result: "pass" });
+      await send("walk.finish", { walkId });
+      return walkId;
     },
 
     units: async (facilityId = "north") =>
