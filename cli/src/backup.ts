@@ -1,5 +1,7 @@
 // `walkthrough backup` and `walkthrough restore`.
 import { existsSync } from "node:fs";
+import { access, constants } from "node:fs/promises";
+import { dirname } from "node:path";
 import { loadConfig, SetupError, type Config } from "@walkthrough/backend";
 import { settleAfterRestore } from "@walkthrough/backend/app";
 import type { Progress } from "@walkthrough/backend/backup/archive";
@@ -32,6 +34,7 @@ async function withDatabase(config: Config, work: (db: Db) => Promise<void>) {
 export async function backup(file: string, options: { config: string }) {
   const config = await loadConfig(options.config, process.env);
   if (existsSync(file)) throw new SetupError(`${file} already exists. Choose another name.`);
+  await access(dirname(file), constants.W_OK);
   if (!config.databaseUrl && !existsSync(clusterFolder(config.dataDir))) {
     throw new SetupError(
       `There is no database in ${config.dataDir}. Check dataDir or DATABASE_URL.`,

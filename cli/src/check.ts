@@ -32,9 +32,14 @@ async function tryStorage(config: Config) {
   const key = `check-${randomUUID()}`;
   await files.put(key, Buffer.from(key), "text/plain");
   const readBack = await files.get(key);
-  await files.delete(key);
+  // A backup lists the files, which an S3 key may not be allowed to do.
+  try {
+    for await (const first of files.keys()) if (first) break;
+  } finally {
+    await files.delete(key);
+  }
   if (readBack?.toString() !== key) throw new Error("A file did not come back as it was written");
-  return "wrote, read and deleted a file";
+  return "wrote, read, listed and deleted a file";
 }
 
 const checksFor = (config: Config): Check[] => [
@@ -50,7 +55,7 @@ const checksFor = (config: Config): Check[] => [
   },
   {
     name: "Mail",
-    fix: "smtp.host, port, security, user and password",
+    fix: "smtp.host, port, security (starttls for 587, tls for 465), user and password",
     async run() {
       await smtpMail(config.smtp).verify();
       return `connected to ${config.smtp.host}`;

@@ -3,7 +3,6 @@
 import { existsSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { readArchive } from "@walkthrough/backend/backup/archive";
 import { createPostgresDatabase } from "@walkthrough/backend/testing/test-database";
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
 import { apiClient, command } from "./demo/api-client";
@@ -30,22 +29,13 @@ async function expectRefusal(run: ReturnType<TrialSite["run"]>, words: string) {
   expect([status, output.trim().split("\n")]).toEqual([1, [expect.stringContaining(words)]]);
 }
 
-async function contentsOf(file: string) {
-  const contents: Record<string, string[]> = {};
-  for await (const { name, bytes } of readArchive(join(site.folder, file))) {
-    const [kind, table = ""] = name.split("/");
-    if (kind === "files") contents[name] = [bytes.toString("base64")];
-    if (kind === "tables")
-      contents[table] = [...(contents[table] ?? []), ...JSON.parse(String(bytes))].sort();
-  }
-  return contents;
-}
-
 it("refuses a wrong setting or a port in use in one line, and changes nothing", async () => {
   await site.configure({ host: "" }, "wrong.yaml");
   await expectRefusal(site.run(["serve", "-c", "wrong.yaml"]), "wrong.yaml: host:");
   await expectRefusal(site.run(["serve", "--port", new URL(site.sandbox.url).port]), "is in use");
   await expectRefusal(site.run(["backup", "none.tgz"]), "There is no database");
+  await expectRefusal(site.run(["backup", "nowhere/site.tgz"]), "nowhere: No such file or folder");
+  await expectRefusal(site.run(["restore", "."]), "not a backup");
   expect(existsSync(join(site.folder, "data"))).toBe(false);
 });
 
@@ -92,7 +82,7 @@ it("restores the same data elsewhere, but not from a cut-off file or over existi
   expect(await moved("restore", "first.tgz", "--overwrite")).toMatchObject({ status: 0 });
   await moved("backup", "second.tgz");
 
-  const [first, second] = [await contentsOf("first.tgz"), await contentsOf("second.tgz")];
+  const [first, second] = [await site.contentsOf("first.tgz"), await site.contentsOf("second.tgz")];
   const differing = Object.keys(first).filter(
     (name) => String(first[name]) !== String(second[name]),
   );

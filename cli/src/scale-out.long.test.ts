@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { join } from "node:path";
+import { createPostgresDatabase } from "@walkthrough/backend/testing/test-database";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { startPostgres } from "../../scripts/postgres";
 import { apiClient, command, type ApiClient } from "./demo/api-client";
@@ -11,16 +12,17 @@ import { PATIENCE, trialSite } from "./testing/trial-site";
 const PHONES = 6;
 const WALKS = 60;
 
-it("takes every walk once, with one email, while an API process and a worker are killed", async () => {
+it("takes every walk once, with one email, while an API process and a worker are killed, and restores into S3", async () => {
   const site = await trialSite();
   const [postgres, s3] = await Promise.all([
     startPostgres(),
     startSeaweed(join(site.folder, "s3")),
   ]);
   onTestFinished(() => s3.close().then(site.close).then(postgres.close));
-  await site.configure({
-    s3: { url: s3.url, accessKeyId: "${KEY}", secretAccessKey: "${SECRET}" },
+  const storedIn = (url: string) => ({
+    s3: { url, accessKeyId: "${KEY}", secretAccessKey: "${SECRET}" },
   });
+  await site.configure(storedIn(s3.url));
   const env = { DATABASE_URL: postgres.url, KEY: s3.accessKey, SECRET: s3.secretKey };
 
   // All at once, on an empty database, so that they race to migrate it.
@@ -82,4 +84,16 @@ it("takes every walk once, with one email, while an API process and a worker are
 
   const backup = await site.run(["backup", "live.tgz"], env);
   expect(backup.output).toContain(`${2 * WALKS} of ${2 * WALKS} files`);
+
+  // Into another database and another bucket, and out again.
+  await site.configure(storedIn(await s3.newBucket("moved")), "moved.yaml");
+  const { url: DATABASE_URL } = await createPostgresDatabase(postgres.url);
+  for (const args of [["check"], ["restore", "live.tgz"], ["backup", "moved.tgz"]]) {
+    const run = await site.run([...args, "-c", "moved.yaml"], { ...env, DATABASE_URL });
+    expect(run.status, run.output).toBe(0);
+  }
+  expect(await site.contentsOf("moved.tgz")).toEqual({
+    ...(await site.contentsOf("live.tgz")),
+    change_epochs: [expect.any(String)],
+  });
 }, 600_000);

@@ -8,7 +8,9 @@ import { startInbox } from "./mail/inbox";
 import { inboxRoutes } from "./mail/routes";
 import { startSso, type SsoOptions } from "./sso";
 
-/** `port` is the first of six in a row. Only the provider is ever opened beyond loopback. */
+export const SANDBOX_PORTS = 6;
+
+/** `port` is the first of `SANDBOX_PORTS` in a row. Only the provider is ever opened beyond loopback. */
 export interface SandboxOptions extends SsoOptions {
   appUrl: string;
   sites?: SiteSpec[];

@@ -25,7 +25,8 @@ export async function inspectBackup(path: string): Promise<Backup> {
       if (name.startsWith("files/")) files++;
     }
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).syscall) throw error;
+    const { syscall, code } = error as NodeJS.ErrnoException;
+    if (syscall && code !== "EISDIR") throw error;
     manifest = undefined;
   }
   if (!manifest) throw new SetupError(`${path} is cut off, damaged or not a backup.`);
@@ -98,14 +99,18 @@ export function restore(
   progress: Progress,
 ) {
   // An older backup is loaded into the tables of its day, which are then brought up to date.
-  const later = shippedMigrations();
-  const earlier = later.splice(0, backup.migrations.length);
+  const shipped = shippedMigrations();
+  const known = backup.migrations.length;
   return site.db.transaction(async (tx) => {
     await tx.execute(sql`drop schema if exists pgboss, public cascade`);
     await tx.execute(sql`create schema public`);
-    await runMigrations(tx, earlier);
+    await runMigrations(tx, shipped.slice(0, known));
     await withoutRules(tx, () => load(tx, site.files, backup, progress));
-    await runMigrations(tx, later);
+    await runMigrations(tx, shipped.slice(known));
+    // After going back a version, the newer one's migrations must run again at the next upgrade.
+    await tx.execute(
+      sql`delete from drizzle.__drizzle_migrations where created_at > ${shipped.at(-1)?.folderMillis}`,
+    );
     await site.settle(tx);
   });
 }

@@ -92,7 +92,7 @@ export function configSchema(env: Environment) {
     trustedProxies: z
       .array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "Give an IP address or range."))
       .default([]),
-    dataDir: name.default("data"),
+    dataDir: name.regex(/^(?!~)/, "Write the folder in full, with no ~.").default("data"),
     logLevel: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
     allowUnencrypted: z.boolean().default(false),
     rateLimits: z

@@ -66,6 +66,8 @@ it.each([
     "organizations:\n  - { id: acme, name: A, ssoEnabled: true }",
     "id: Already in use",
   ],
+  ["ssoEnabled: true", "ssoEnabled: yes", "ssoEnabled: Write true or false."],
+  ["smtp:", "dataDir: ~/walks\nsmtp:", "dataDir: Write the folder in full"],
   ["    name: Acme", "\tname: Acme", "at line 7"],
 ])("names the entry and the fix, in one line, when %j becomes %j", async (good, bad, complaint) => {
   const { message } = await load(GOOD.replace(good, () => bad)).then(
@@ -74,4 +76,16 @@ it.each([
   );
   expect(message).toContain(complaint);
   expect(message).not.toMatch(/\n|hunter2/);
+});
+
+it("refuses a database password that would be read as the host, without showing it", async () => {
+  const at = (DATABASE_URL: string) => load(GOOD, { SECRET: "hush", DATABASE_URL });
+  for (const password of ["hunter/2", "hunter#2", "a@hunter/2"]) {
+    await expect(at(`postgres://me:${password}@db/walks`)).rejects.toThrow(
+      /^(?!.*hunter).*percent-encoded/,
+    );
+  }
+  for (const url of ["postgres://me:a%2Fb@db/walks?user=a@b", "postgresql:///walks?host=/run"]) {
+    expect(await at(url)).toMatchObject({ databaseUrl: url });
+  }
 });

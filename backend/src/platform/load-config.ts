@@ -7,12 +7,17 @@ import { configSchema, type Config, type Environment } from "./config";
 import { configFaults, type ConfigFault } from "./config-rules";
 import { SetupError } from "./setup-error";
 
+/** A bare / or # would end the password early, and part of it would be taken for the host. */
+const DATABASE_URL = /^postgres(ql)?:\/\/[^/?#]*(\/[^@?#]*)?(\?[^#]*)?$/;
+
 const plainWords: z.core.$ZodErrorMap = (issue) => {
   if (issue.code === "unrecognized_keys") {
     return `There is no setting "${issue.keys.join('" or "')}". Check the spelling.`;
   }
   if (issue.code !== "invalid_type") return undefined;
   if (issue.input === undefined || issue.input === null) return "Missing. Add it.";
+  if (issue.expected === "boolean") return "Write true or false.";
+  if (issue.expected === "number") return "Write a number, with no quotes or commas.";
   // Unquoted, YAML reads a reference such as 007 as the number 7.
   return issue.expected === "string" ? "Must be text. Put it in quotes." : undefined;
 };
@@ -41,8 +46,10 @@ export function parseConfig(settings: unknown, env: Environment, source = "setti
   }
 
   const databaseUrl = env.DATABASE_URL || undefined;
-  if (databaseUrl && !/^postgres(ql)?:\/\//.test(databaseUrl)) {
-    throw new SetupError("DATABASE_URL: Write it as postgres://user:password@host/database.");
+  if (databaseUrl && !DATABASE_URL.test(databaseUrl)) {
+    throw new SetupError(
+      "DATABASE_URL: Write it as postgres://user:password@host/database, with the password percent-encoded.",
+    );
   }
   return { ...parsed.data, databaseUrl };
 }
@@ -55,9 +62,11 @@ export async function loadConfig(path: string, env: Environment): Promise<Config
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
     // Only the first line: the rest of a YAML error quotes the file.
-    const reason = code === "ENOENT" ? "No such file. Name yours with --config." : message;
-    throw new SetupError(`${path}: ${reason.split(/:?\n/)[0]}`);
+    const [reason] = message.split(/:?\n/);
+    if (code === "ENOENT") throw new SetupError(`${path}: No such file. Name yours with --config.`);
+    throw new SetupError(`${path}: Can't be read as YAML: ${reason}.`);
   }
+  if (settings === null) throw new SetupError(`${path}: The file is empty.`);
   const config = parseConfig(settings, env, path);
   return { ...config, dataDir: resolve(dirname(path), config.dataDir) };
 }

@@ -12,9 +12,16 @@ import { rootCause, SetupError } from "./setup-error";
 const MIGRATION_LOCK = 0x77616c6b;
 const CONNECT_TIMEOUT_MS = 10_000;
 
+/** In any other encoding, some walker's note could never be saved. */
+async function requireUtf8(client: pg.ClientBase) {
+  const [{ server_encoding: encoding }] = (await client.query("show server_encoding")).rows;
+  if (encoding !== "UTF8") throw new Error(`It is in ${encoding}. Create it with encoding UTF8`);
+}
+
 async function migrateUnderLock(pool: pg.Pool) {
   const client = await pool.connect();
   try {
+    await requireUtf8(client);
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
   } finally {
@@ -33,16 +40,19 @@ const connectionTo = (connectionString: string) => ({
 export async function checkPostgres(connectionString: string): Promise<string> {
   const client = new pg.Client(connectionTo(connectionString));
   await client.connect();
-  const { rows } = await client
-    .query(
+  try {
+    await requireUtf8(client);
+    const { rows } = await client.query(
       `select current_setting('server_version') as version,
               has_database_privilege(current_database(), 'create')
               and has_schema_privilege('public', 'create') as allowed`,
-    )
-    .finally(() => client.end());
-  if (!rows[0].allowed)
-    throw new Error("This user can't create tables. Make it the database's owner");
-  return `PostgreSQL ${rows[0].version}`;
+    );
+    if (!rows[0].allowed)
+      throw new Error("This user can't create tables. Make it the database's owner");
+    return `PostgreSQL ${rows[0].version}`;
+  } finally {
+    await client.end();
+  }
 }
 
 export async function usedByAnotherProcess(db: Db): Promise<boolean> {

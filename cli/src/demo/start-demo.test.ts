@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -37,6 +38,13 @@ it("shows mail in the inbox as text, whatever it holds", async () => {
   const page = await (await fetch(`${demo.sandbox.url}/inbox/1`)).text();
   expect(page).toContain("&#60;b&#62;Hi");
   expect(page).not.toMatch(/<[bi]>/);
+});
+
+it("makes no data folder when one of the sandbox's ports is in use", async () => {
+  const elsewhere = join(dataDir, "elsewhere");
+  const port = Number(new URL(demo.sandbox.url).port) - 12;
+  await expect(startDemo({ ...options, dataDir: elsewhere, port })).rejects.toThrow("is in use");
+  expect(existsSync(elsewhere)).toBe(false);
 });
 
 it("refuses to open a real site's data to the demo logins", async () => {

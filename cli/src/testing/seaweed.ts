@@ -36,16 +36,17 @@ export async function startSeaweed(folder: string) {
   const args = Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
   const server = launch(weed(), ["server", ...args], folder);
 
-  const url = `http://127.0.0.1:${ports["s3.port"]}/walks`;
   const client = new AwsClient({
     accessKeyId: keys.accessKey,
     secretAccessKey: keys.secretKey,
     service: "s3",
     retries: 0,
   });
-  await vi.waitFor(
-    async () => expect((await client.fetch(url, { method: "PUT" })).ok).toBe(true),
-    PATIENCE,
-  );
-  return { url, ...keys, close: () => server.stop("SIGKILL") };
+  async function newBucket(name: string) {
+    const url = `http://127.0.0.1:${ports["s3.port"]}/${name}`;
+    const create = async () => expect((await client.fetch(url, { method: "PUT" })).ok).toBe(true);
+    await vi.waitFor(create, PATIENCE);
+    return url;
+  }
+  return { url: await newBucket("walks"), newBucket, ...keys, close: () => server.stop("SIGKILL") };
 }

@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
+import { readArchive } from "@walkthrough/backend/backup/archive";
 import { startSandbox } from "@walkthrough/sandbox";
 import { DEMO_SITES } from "@walkthrough/sandbox/fms/index";
 import { signIn } from "@walkthrough/sandbox/sso/sign-in";
@@ -68,6 +69,17 @@ export async function trialSite() {
       const server = start(["serve", ...args], env);
       await server.saying('"Started"');
       return server;
+    },
+    /** A backup's sorted rows by table, and its files by name. */
+    async contentsOf(file: string) {
+      const contents: Record<string, string[]> = {};
+      for await (const { name, bytes } of readArchive(join(folder, file))) {
+        const [kind, table = ""] = name.split("/");
+        if (kind === "files") contents[name] = [bytes.toString("base64")];
+        if (kind !== "tables") continue;
+        contents[table] = [...(contents[table] ?? []), ...JSON.parse(String(bytes))].sort();
+      }
+      return contents;
     },
     async close() {
       await Promise.all(launched.map((each) => each.stop("SIGKILL")));
