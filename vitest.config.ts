@@ -3,6 +3,8 @@ import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
 const LONG = "**/*.long.test.ts";
+/** These start processes that share a database, so they run in `npm run test:postgres`. */
+const NEEDS_POSTGRES = process.env.TEST_DATABASE_URL ? [] : ["**/*.postgres.test.ts"];
 const MINUTE = 60_000;
 
 const project = (name: string, include: string, testTimeout = MINUTE) => ({
@@ -11,7 +13,7 @@ const project = (name: string, include: string, testTimeout = MINUTE) => ({
     name,
     testTimeout,
     include: [include],
-    exclude: ["**/node_modules/**", ...(name === "long" ? [] : [LONG])],
+    exclude: ["**/node_modules/**", ...NEEDS_POSTGRES, ...(name === "long" ? [] : [LONG])],
   },
 });
 

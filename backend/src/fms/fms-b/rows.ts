@@ -3,7 +3,7 @@ import { z } from "zod";
 import { ifReadable, integer, ref, text, unitNumber } from "../values";
 import { ledgerFigures, unitExtras } from "./assumed";
 
-export const identified = z.object({ id: ref });
+const identified = z.object({ id: ref });
 
 export const deletedRow = identified.extend({ deleted: z.literal(true) });
 

@@ -2,14 +2,14 @@
 // so the 10 MB Chinese one costs nothing until a report has a character that the others lack.
 import { createRequire } from "node:module";
 import { readFileSync } from "node:fs";
-import { create, type Font } from "fontkit";
+import type { Font } from "fontkit";
+import { openFont } from "./shaping";
 
 const require = createRequire(import.meta.url);
 
 function lazyFont(path: string) {
   let font: Font | undefined;
-  return () =>
-    (font ??= create(readFileSync(require.resolve(`@expo-google-fonts/${path}.ttf`))) as Font);
+  return () => (font ??= openFont(readFileSync(require.resolve(`@expo-google-fonts/${path}.ttf`))));
 }
 
 const regular = lazyFont("noto-sans/400Regular/NotoSans_400Regular");

@@ -27,16 +27,8 @@ function inFont(doc: Doc, { font }: Run, { size }: Style) {
   return doc.font(font as unknown as Buffer, size);
 }
 
-/**
- * Noto Sans builds letters such as ị from parts, which then can't be searched for or copied.
- * Naming a feature turns off pdfkit's cache of words, so only text with such letters does.
- */
-const shapingOf = ({ text }: Run) =>
-  /[\u0100-\u024f\u1e00-\u1eff]/.test(text) ? ({ features: { ccmp: false } } as object) : {};
-
 const runWidth = (doc: Doc, run: Run, style: Style) =>
-  inFont(doc, run, style).widthOfString(run.text, shapingOf(run)) +
-  (style.tracking ?? 0) * run.text.length;
+  inFont(doc, run, style).widthOfString(run.text) + (style.tracking ?? 0) * run.text.length;
 
 const measure = (doc: Doc, text: string, style: Style) =>
   runsOf(text, style.bold).reduce((sum, run) => sum + runWidth(doc, run, style), 0);
@@ -83,14 +75,11 @@ function lineBlock(doc: Doc, line: string, style: Style, width: number): Block {
       const baseline = top + (leading + size * CAP_HEIGHT) / 2;
       let x = left + (align === "center" ? slack / 2 : slack);
       for (const run of runsOf(line, bold)) {
-        inFont(doc, run, style)
-          .fillColor(color)
-          .text(run.text, x, baseline, {
-            lineBreak: false,
-            baseline: "alphabetic",
-            characterSpacing: tracking,
-            ...shapingOf(run),
-          });
+        inFont(doc, run, style).fillColor(color).text(run.text, x, baseline, {
+          lineBreak: false,
+          baseline: "alphabetic",
+          characterSpacing: tracking,
+        });
         x = doc.x;
       }
     },
