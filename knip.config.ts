@@ -20,7 +20,7 @@ export default {
       // Their font files are read by path.
       ignoreDependencies: [/^@expo-google-fonts\//],
     },
-    bench: { entry: ["suites/*.ts", "*/server.ts"] },
+    bench: { entry: ["suites/*.ts"] },
     e2e: { ignoreDependencies: ["axe-core"] },
   },
 } satisfies KnipConfig;

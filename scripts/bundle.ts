@@ -20,6 +20,10 @@ export async function bundle(outdir: string) {
     external: [...Object.keys(dependencies), "pg-native"],
     // Several libraries tell things apart by class name, which bundling would change.
     keepNames: true,
+    // Node keeps a script's text in memory, and one wide character in a comment doubles its size.
+    minifyWhitespace: true,
+    legalComments: "external",
+    lineLimit: 200,
     banner: {
       js: `import { createRequire as __createRequire } from "node:module";
 const require = __createRequire(import.meta.url);

@@ -30,6 +30,7 @@ import { openTaskCounts, taskRoutes } from "./tasks/routes";
 import { templateRoutes } from "./templates/routes";
 import { settleAfterRestore as settleFmsWrites } from "./units/after-restore";
 import { unitHomes } from "./units/homes";
+import { unitLists } from "./units/list";
 import { unitRoutes } from "./units/routes";
 import { handleFmsJobs } from "./units/worker";
 import { walkHandlers } from "./walks/handlers";
@@ -49,7 +50,14 @@ export const handlers = {
 
 /** Registers every job's handler, and returns the function that adds every route. */
 export function wireDomains(platform: Platform) {
-  handleFmsJobs(platform, { outboxes: [delinquencyOutbox, taskOutbox], afterRefresh: importTasks });
+  const lists = unitLists(platform.db, activeHolds);
+  handleFmsJobs(platform, {
+    outboxes: [delinquencyOutbox, taskOutbox],
+    async afterRefresh(_, site, fms) {
+      await lists.prepare(site.id);
+      await importTasks(platform, site, fms);
+    },
+  });
   const reports = walkReports(platform);
   const workingSets = [
     unitHomes,
@@ -64,7 +72,7 @@ export function wireDomains(platform: Platform) {
   ];
 
   return (api: Api) => {
-    unitRoutes(api, platform, activeHolds);
+    unitRoutes(api, platform, lists);
     facilityRoutes(api, platform, { openTaskCounts, settings: loadSettings });
     syncRoutes(api, platform, { handlers, workingSets });
     templateRoutes(api, platform);

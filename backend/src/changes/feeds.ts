@@ -35,8 +35,9 @@ export interface Feed {
 export function feedsFor(user: User, site: Site, now: Date): Feed[] {
   const daysAgo = (days: number) => new Date(now.getTime() - days * DAY_MS).toISOString();
   const reviews = can(user, site, "reviewWalks");
-  const inOwnOpenWalk = sql`${photos.walkId} in (select id from ${walks}
-    where facility_id = ${site.id} and walker_id = ${user.id} and ${isOpenWalk})`;
+  // As an array, so that PostgreSQL can use an index for each side of the "or" that holds this.
+  const inOwnOpenWalk = sql`${photos.walkId} = any(array(select id from ${walks}
+    where facility_id = ${site.id} and walker_id = ${user.id} and ${isOpenWalk}))`;
 
   const feeds: Feed[] = [
     {

@@ -2,7 +2,7 @@
 import { doorCheck, DEFAULT_FACILITY_SETTINGS, type Sight, type Unit } from "@walkthrough/core";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { apply, beginWalk, command } from "../sync/testing/commands";
+import { apply, beginWalk, command, outcome } from "../sync/testing/commands";
 import { setUpWorld } from "../sync/testing/world";
 import { findings } from "./tables";
 
@@ -51,6 +51,16 @@ test("a check that says only what was seen is judged against our copy", async ()
     unitChecks: [{ expected: "tenant_lock", standing: "paid_up", rentalRef: unit.rentalRef }],
     findings: [{ kind: "unknown_overlock", severity: "urgent", recheck: false }],
   });
+});
+
+test("a check that the server added to is still known when it is sent again", async () => {
+  const [unit, walkId] = [w.nextUnit(), await begin()];
+  const sent = command("walk.checkUnit", { walkId, unitId: unit.id, seen: "overlock" });
+  await apply(w.walker, [sent]);
+  await apply(w.walker, [sent]);
+  const other = { ...sent, data: { ...sent.data, seen: "no_lock" } };
+  expect(await outcome(w.walker, other)).toBe("id: This id has been used for something else");
+  expect(await at(unit)).toMatchObject([{ checkIds: [sent.id] }]);
 });
 
 test("a finding about an earlier rental is kept for a recheck, even if its walk is discarded", async () => {

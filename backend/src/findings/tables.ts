@@ -1,5 +1,6 @@
 // Findings, which outlive the walk that opened them.
 import type { Finding } from "@walkthrough/core";
+import { sql } from "drizzle-orm";
 import { boolean, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { changedIn, isoInstant } from "../platform/columns";
 
@@ -22,6 +23,7 @@ export const findings = pgTable(
   },
   (table) => [
     index("findings_unit").on(table.unitId),
+    index("findings_open").on(table.facilityId, table.id).where(sql`state = 'open'`),
     index("findings_changed").on(table.facilityId, table.changedIn),
   ],
 );

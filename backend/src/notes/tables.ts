@@ -1,5 +1,6 @@
 // Notes, as other phones download them. A walk reads its own from its audit events.
 import type { Note } from "@walkthrough/core";
+import { isNotNull } from "drizzle-orm";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { changedIn, isoInstant } from "../platform/columns";
 
@@ -19,5 +20,6 @@ export const notes = pgTable(
     createdAt: isoInstant().notNull(),
     changedIn: changedIn(),
   },
-  (table) => [index("notes_changed").on(table.facilityId, table.changedIn)],
+  (table) => [index("notes_changed").on(table.facilityId, table.changedIn),
+ index("notes_of_units").on(table.facilityId, table.createdAt).where(isNotNull(table.unitId))],
 );

@@ -1,5 +1,6 @@
 // What is known of each photo. A row can come before the bytes: Finish names photos yet to arrive.
 import type { Photo } from "@walkthrough/core";
+import { isNotNull } from "drizzle-orm";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { changedIn, isoInstant } from "../platform/columns";
 
@@ -23,6 +24,7 @@ export const photos = pgTable(
   },
   (table) => [
     index("photos_walk").on(table.walkId),
+    index("photos_of_units").on(table.facilityId, table.takenAt).where(isNotNull(table.unitId)),
     index("photos_changed").on(table.facilityId, table.changedIn),
   ],
 );

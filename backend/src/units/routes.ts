@@ -7,7 +7,7 @@ import { z } from "zod";
 import type { Platform } from "../platform/platform";
 import type { Api } from "../platform/server";
 import { refreshRequest } from "./jobs";
-import { unitLists, type LoadHolds } from "./list";
+import type { UnitLists } from "./list";
 import { loadStatus, toFmsStatus } from "./status";
 
 const POLL_MS = 100;
@@ -20,9 +20,8 @@ const about = (summary: string) => ({
 });
 const unitPage = z.object({ items: z.array(unitSchema), nextCursor: z.null() });
 
-export function unitRoutes(api: Api, platform: Platform, loadHolds: LoadHolds) {
+export function unitRoutes(api: Api, platform: Platform, lists: UnitLists) {
   const { db, facilities, jobs, clock } = platform;
-  const listOf = unitLists(db, loadHolds);
 
   api.get<{ Params: { id: string }; Reply: Buffer | undefined }>(
     "/facilities/:id/units",
@@ -32,7 +31,7 @@ export function unitRoutes(api: Api, platform: Platform, loadHolds: LoadHolds) {
     },
     async ({ user, params, headers }, reply) => {
       const site = facilities.authorize(user, params.id);
-      const { etag, gzipped } = await listOf(site.id, can(user, site, "seePhones"));
+      const { etag, gzipped } = await lists.read(site.id, can(user, site, "seePhones"));
       reply.headers({ etag, vary: "accept-encoding, authorization" });
       if (headers["if-none-match"]?.includes(etag.slice(2))) return reply.code(304).send(undefined);
       reply.type("application/json; charset=utf-8");

@@ -28,7 +28,8 @@ export const walks = pgTable(
   (table) => [
     index("walks_listed").on(table.facilityId, listedAt, table.id),
     index("walks_walker").on(table.facilityId, table.walkerId, listedAt, table.id),
-    index("walks_open").on(table.facilityId, table.walkerId).where(isOpenWalk),
+    // Nearly every walk ends up synced, so this holds only the few that are in another state.
+    index("walks_unsynced").on(table.facilityId, table.state, listedAt, table.id).where(sql`state <> 'synced'`),
     index("walks_changed").on(table.facilityId, table.changedIn),
   ],
 );
