@@ -261,9 +261,12 @@ CREATE INDEX "delinquency_actions_pending" ON "delinquency_actions" USING btree 
 CREATE INDEX "delinquency_actions_walk" ON "delinquency_actions" USING btree ("walk_id") WHERE "delinquency_actions"."walk_id" is not null;--> statement-breakpoint
 CREATE INDEX "delinquency_actions_changed" ON "delinquency_actions" USING btree ("facility_id","changed_in");--> statement-breakpoint
 CREATE INDEX "findings_unit" ON "findings" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "findings_open" ON "findings" USING btree ("facility_id","id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "findings_changed" ON "findings" USING btree ("facility_id","changed_in");--> statement-breakpoint
 CREATE INDEX "notes_changed" ON "notes" USING btree ("facility_id","changed_in");--> statement-breakpoint
+CREATE INDEX "notes_of_units" ON "notes" USING btree ("facility_id","created_at") WHERE "notes"."unit_id" is not null;--> statement-breakpoint
 CREATE INDEX "photos_walk" ON "photos" USING btree ("walk_id");--> statement-breakpoint
+CREATE INDEX "photos_of_units" ON "photos" USING btree ("facility_id","taken_at") WHERE "photos"."unit_id" is not null;--> statement-breakpoint
 CREATE INDEX "photos_changed" ON "photos" USING btree ("facility_id","changed_in");--> statement-breakpoint
 CREATE INDEX "report_deliveries_report" ON "report_deliveries" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "tasks_listed" ON "tasks" USING btree ("facility_id","created_at","id");--> statement-breakpoint
@@ -272,5 +275,5 @@ CREATE INDEX "tasks_walk" ON "tasks" USING btree ("walk_id") WHERE "tasks"."walk
 CREATE INDEX "tasks_changed" ON "tasks" USING btree ("facility_id","changed_in");--> statement-breakpoint
 CREATE INDEX "walks_listed" ON "walks" USING btree ("facility_id",coalesce(finished_at, started_at),"id");--> statement-breakpoint
 CREATE INDEX "walks_walker" ON "walks" USING btree ("facility_id","walker_id",coalesce(finished_at, started_at),"id");--> statement-breakpoint
-CREATE INDEX "walks_open" ON "walks" USING btree ("facility_id","walker_id") WHERE state in ('draft', 'in_progress');--> statement-breakpoint
+CREATE INDEX "walks_unsynced" ON "walks" USING btree ("facility_id","state",coalesce(finished_at, started_at),"id") WHERE state <> 'synced';--> statement-breakpoint
 CREATE INDEX "walks_changed" ON "walks" USING btree ("facility_id","changed_in");

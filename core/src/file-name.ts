@@ -6,7 +6,7 @@ const slug = (text: string) =>
   [
     ...text
       .normalize("NFKC")
-      .replace(/['’]/g, "")
+      .replace(/['\u2019]/g, "")
       .replace(/[^\p{L}\p{M}\p{N}]+/gu, "-"),
   ]
     .slice(0, 32)

@@ -23,7 +23,9 @@ export const findings = pgTable(
   },
   (table) => [
     index("findings_unit").on(table.unitId),
-    index("findings_open").on(table.facilityId, table.id).where(sql`state = 'open'`),
+    index("findings_open")
+      .on(table.facilityId, table.id)
+      .where(sql`state = 'open'`),
     index("findings_changed").on(table.facilityId, table.changedIn),
   ],
 );

@@ -20,6 +20,8 @@ export const notes = pgTable(
     createdAt: isoInstant().notNull(),
     changedIn: changedIn(),
   },
-  (table) => [index("notes_changed").on(table.facilityId, table.changedIn),
- index("notes_of_units").on(table.facilityId, table.createdAt).where(isNotNull(table.unitId))],
+  (table) => [
+    index("notes_changed").on(table.facilityId, table.changedIn),
+    index("notes_of_units").on(table.facilityId, table.createdAt).where(isNotNull(table.unitId)),
+  ],
 );

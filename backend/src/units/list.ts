@@ -30,13 +30,12 @@ async function pack(db: Db, facilityId: string, holds: Holds, withPhones: boolea
     .from(units)
     .where(and(eq(units.facilityId, facilityId), eq(units.retired, false)))
     .orderBy(units.walkOrder, units.fmsUnitRef);
-  const items = rows.map(
-    (row): Unit =>
-      Object.assign(row, {
-        tenantPhone: withPhones ? row.tenantPhone : null,
-        hold: holds.get(row.tenantRef ?? "") ?? null,
-        syncedAt: row.syncedAt.toISOString(),
-      }),
+  const items = rows.map((row): Unit =>
+    Object.assign(row, {
+      tenantPhone: withPhones ? row.tenantPhone : null,
+      hold: holds.get(row.tenantRef ?? "") ?? null,
+      syncedAt: row.syncedAt.toISOString(),
+    }),
   );
   const json = Buffer.from(JSON.stringify({ items, nextCursor: null }));
   const gzipped = await promisify(gzip)(json, { level: GZIP_LEVEL });

@@ -29,7 +29,9 @@ export const walks = pgTable(
     index("walks_listed").on(table.facilityId, listedAt, table.id),
     index("walks_walker").on(table.facilityId, table.walkerId, listedAt, table.id),
     // Nearly every walk ends up synced, so this holds only the few that are in another state.
-    index("walks_unsynced").on(table.facilityId, table.state, listedAt, table.id).where(sql`state <> 'synced'`),
+    index("walks_unsynced")
+      .on(table.facilityId, table.state, listedAt, table.id)
+      .where(sql`state <> 'synced'`),
     index("walks_changed").on(table.facilityId, table.changedIn),
   ],
 );
