@@ -1,6 +1,6 @@
 // The phone app's identity, permissions and build settings. docs/phone.md lists the settings.
 import type { ExpoConfig } from "expo/config";
-import { version } from "./package.json";
+import { version } from "../package.json";
 
 const GROUND = "#07070F";
 const MICROPHONE = "Walkthrough uses the microphone only while you dictate a note.";
@@ -20,6 +20,13 @@ function serverAddress(): string | undefined {
   return address.replace(/(\/api)?\/*$/, "");
 }
 
+/** The stores take each number only once. */
+function buildNumber(): number {
+  const text = process.env.WALKTHROUGH_BUILD?.trim() || "1";
+  if (/^[1-9]\d{0,8}$/.test(text)) return Number(text);
+  throw new Error(`WALKTHROUGH_BUILD must be a whole number from 1, not "${text}".`);
+}
+
 const config: ExpoConfig = {
   name: "Walkthrough",
   slug: "walkthrough",
@@ -34,6 +41,7 @@ const config: ExpoConfig = {
   extra: { server: serverAddress() },
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(buildNumber()),
     supportsTablet: true,
     infoPlist: {
       NSAppTransportSecurity: {
@@ -44,6 +52,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: buildNumber(),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -55,6 +64,7 @@ const config: ExpoConfig = {
       "SYSTEM_ALERT_WINDOW",
       "READ_EXTERNAL_STORAGE",
       "WRITE_EXTERNAL_STORAGE",
+      "ACCESS_WIFI_STATE",
       "USE_BIOMETRIC",
       "USE_FINGERPRINT",
     ].map((name) => `android.permission.${name}`),
