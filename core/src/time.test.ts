@@ -1,11 +1,16 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { formatMoney } from "./format";
 import { isDue } from "./templates/due";
 import { dayInZone, elapsedSeconds, formatDateTime, formatDay, formatTimer } from "./time";
 
 describe("the facility's time", () => {
-  it("stays put in Phoenix while New York changes its clocks", () => {
+  it("stays put in Phoenix while a New York phone changes its clock", () => {
+    vi.stubEnv("TZ", "America/New_York");
+    onTestFinished(() => void vi.unstubAllEnvs());
     const [before, after] = ["2027-03-14T06:59:00Z", "2027-03-14T07:00:00Z"];
+    expect([before, after].map((at) => new Date(at).getHours())).toEqual([1, 3]);
+    // An hour that the phone's own day does not have.
+    expect(formatDateTime("2027-03-14T09:30:00Z", "America/Phoenix")).toBe("Mar 14, 2027, 2:30 AM");
     expect(formatDateTime(before, "America/New_York")).toBe("Mar 14, 2027, 1:59 AM");
     expect(formatDateTime(after, "America/New_York")).toBe("Mar 14, 2027, 3:00 AM");
     expect(formatDateTime(before, "America/Phoenix")).toBe("Mar 13, 2027, 11:59 PM");

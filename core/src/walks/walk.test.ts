@@ -114,17 +114,17 @@ describe("any sequence of actions", () => {
       const noted = new Set<string>();
       const sights = Object.fromEntries(doors.map((door) => [door, [] as string[]]));
 
-      for (const next of steps as any[]) {
-        if (next.result) {
+      for (const next of steps) {
+        if ("result" in next) {
           answer(walk, next.itemId, next.result);
           results[next.itemId] = next.result;
-        } else if (next.noteOn) {
+        } else if ("noteOn" in next) {
           note(walk, next.noteOn);
           noted.add(next.noteOn);
-        } else if (next.seen) {
+        } else if ("seen" in next) {
           act(walk, "walk.checkUnit", next);
           sights[next.unitId].push(next.seen);
-        } else if (next.undo) {
+        } else if ("undo" in next) {
           const checkId = standingCheck(walk, next.undo)?.id ?? randomUUID();
           act(walk, "walk.undoCheck", { unitId: next.undo, checkId });
           sights[next.undo].pop();

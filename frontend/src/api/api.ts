@@ -92,6 +92,13 @@ export class ApiError extends Error {
   }
 }
 
+/** A 429: the request was sound, and only came too soon. */
+export class Throttled extends ApiError {
+  constructor() {
+    super("unavailable");
+  }
+}
+
 export const failedWith = (error: unknown, ...failures: Failure[]): error is ApiError =>
   error instanceof ApiError && failures.includes(error.failure);
 

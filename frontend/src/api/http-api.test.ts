@@ -5,6 +5,7 @@ import { buffer } from "node:stream/consumers";
 import { gunzipSync } from "node:zlib";
 import { afterAll, beforeEach, describe, expect, it } from "vitest";
 import { aCommand, AT } from "../../../core/src/testing/fixtures";
+import { Throttled } from "./api";
 import { createHttpApi } from "./http-api";
 
 type Answer = (response: ServerResponse, request: IncomingMessage) => void;
@@ -80,7 +81,6 @@ describe("the HTTP client", () => {
 
   it.each<[string, Answer, object]>([
     ["a proxy's 502", html(502), { failure: "unavailable" }],
-    ["a 429", json(429, problem("too_many_requests")), { failure: "unavailable" }],
     ["a proxy's 413", html(413), { failure: "too_large" }],
     ["our 401", json(401, problem("unauthenticated")), { problem: { code: "unauthenticated" } }],
     [
@@ -91,6 +91,14 @@ describe("the HTTP client", () => {
   ])("tells what %s means", async (_, reply, expected) => {
     answer = reply;
     await expect(api.sync([aTask()], AT)).rejects.toMatchObject(expected);
+  });
+
+  it.each([
+    ["ours", json(429, problem("too_many_requests"))],
+    ["a proxy's", html(429)],
+  ])("knows a 429, %s, from an outage", async (_, reply) => {
+    answer = reply;
+    await expect(api.me()).rejects.toBeInstanceOf(Throttled);
   });
 
   it("downloads a unit list only when it has changed", async () => {

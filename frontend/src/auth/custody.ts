@@ -8,9 +8,12 @@ import { unsentWorkOf } from "../sync/views/unsent";
 import type { Services } from "./services";
 import type { Arrival } from "./sign-in";
 
+export const NOT_WIPED = "The last person's data could not be removed from this device. Try again.";
+
 export class Custody {
   /** Null while the database has no owner. */
   store: Store | null = null;
+  private isWipeOwed = false;
 
   private constructor(
     private readonly services: Services,
@@ -22,6 +25,7 @@ export class Custody {
   }
 
   async load(): Promise<Store | null> {
+    if (this.isWipeOwed) await this.wipe();
     this.store ??= await Store.open(this.db, this.services);
     // Finishes a wipe that was cut short, and drops a token that iOS kept through a reinstall.
     if (!this.store) await this.wipe().catch(logFault);
@@ -47,11 +51,21 @@ export class Custody {
     return this.store;
   }
 
+  /**
+   * The token goes first, so that a wipe which fails or is killed leaves nothing that opens.
+   * The photos go next, which gives a full disk the room that emptying the database takes.
+   */
   async wipe(): Promise<void> {
+    this.isWipeOwed = true;
     await this.store?.close();
     this.store = null;
-    await this.db.wipe();
-    await this.services.tokens.clear();
-    await this.services.files.wipe();
+    try {
+      await this.services.tokens.clear();
+      await this.services.files.wipe();
+      await this.db.wipe();
+    } catch (cause) {
+      throw new Error(NOT_WIPED, { cause });
+    }
+    this.isWipeOwed = false;
   }
 }

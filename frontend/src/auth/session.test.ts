@@ -175,18 +175,41 @@ describe("signing out", () => {
     expect(phone.disk.contents()).not.toMatch(TRACES);
   });
 
-  it("says so if the wipe fails, and finishes it on another try", async () => {
-    const { phone, photo, unit } = await onSite();
-    await photo({ unitId: unit("101").id });
-    phone.beforeStep = (step) => {
-      if (step === "files.wipe") throw FULL_DISK;
-    };
-    await expect(phone.session.signOut()).rejects.toThrow();
-    expect(phone.session.state.status).toBe("broken");
+  it.each(["tokens.clear", "files.wipe", "DELETE FROM documents", "VACUUM"])(
+    "says so if the wipe fails at %s, and another try finishes it",
+    async (failing) => {
+      const { phone, server, photo, unit } = await onSite();
+      await photo({ unitId: unit("101").id });
+      phone.beforeStep = (step) => {
+        if (step.startsWith(failing)) throw FULL_DISK;
+      };
+      await expect(phone.session.signOut()).rejects.toThrow();
+      phone.session.wake();
+      await idle();
+      const message = expect.stringContaining("could not be removed");
+      expect([phone.session.state, server.tokens.size]).toEqual([{ status: "broken", message }, 0]);
 
-    phone.beforeStep = () => undefined;
-    phone.session.retry();
-    await idle();
-    expect([phone.session.state.status, phone.files.size]).toEqual(["signed_out", 0]);
+      phone.beforeStep = () => undefined;
+      phone.session.retry();
+      await idle();
+      expect(phone.session.state).toMatchObject({ status: "signed_out", expired: false });
+      expect([phone.token, phone.files.size]).toEqual([null, 0]);
+      expect(phone.disk.contents()).not.toMatch(TRACES);
+    },
+  );
+
+  it("never opens as the person who left, when the app is killed in the wipe", async () => {
+    for (let nth = 2, wasKilled = true; wasKilled; nth++) {
+      const { phone, server } = await onSite();
+      server.set({ offline: true });
+      let left = nth;
+      phone.beforeStep = (step) => void (!step.startsWith("api") && --left === 0 && phone.kill());
+      void phone.session.signOut();
+      await idle();
+      wasKilled = !phone.isRunning;
+      phone.beforeStep = () => undefined;
+      await phone.launch();
+      expect(phone.session.state.status).toBe("signed_out");
+    }
   });
 });

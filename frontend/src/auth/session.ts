@@ -9,7 +9,7 @@ import { Signal } from "../sync/signal";
 import type { Store } from "../sync/store/store";
 import { unsentWorkOf, type UnsentWork } from "../sync/views/unsent";
 import { foldedWalk } from "../sync/views/walks";
-import { Custody } from "./custody";
+import { Custody, NOT_WIPED } from "./custody";
 import type { Services } from "./services";
 import { signInErrorOf, signInThroughSso, type Arrival, type SignInError } from "./sign-in";
 
@@ -34,7 +34,6 @@ export type SessionState =
 
 const KEYCHAIN_RETRY_MS = [500, 2_000, 5_000];
 const KEYCHAIN_LOCKED = "The sign-in on this device could not be read. Unlock it and try again.";
-const NOT_WIPED = "The last person's data could not be removed from this device. Try again.";
 const SHIFT_MS = 12 * HOUR_MS;
 
 /** Someone in the middle of a walk goes straight back to it. */
@@ -118,13 +117,13 @@ export class Session {
 
   readonly signOut = async (): Promise<void> => {
     this.engine?.stop();
+    this.revoke(this.token);
     try {
       await this.custody?.wipe();
     } catch (error) {
       this.end({ status: "broken", message: NOT_WIPED });
       throw error;
     }
-    this.revoke(this.token);
     this.showSignIn(null);
   };
 

@@ -65,7 +65,7 @@ export class StandIn extends World {
         const answer = () => {
           this.checkSwitches(name);
           // Through JSON, so that the app never holds the server's own objects.
-          return JSON.parse(JSON.stringify((route as any)(...args) ?? null));
+          return JSON.parse(JSON.stringify(Reflect.apply(route, undefined, args) ?? null));
         };
         this.calls.push({ name, args, answer });
         return this.intercept({ name, args, answer });

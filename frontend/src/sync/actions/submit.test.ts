@@ -36,6 +36,20 @@ describe("saving on the phone", () => {
     expect([walkBefore.checks.size, walk(walkId).walk.checks.size]).toEqual([1, 2]);
   });
 
+  it("asks no more of the phone at the 1,200th tap than at the first (getodk/collect#3379)", async () => {
+    const { phone, server, start, check } = await onSite();
+    server.set({ offline: true });
+    const walkId = await start("locks");
+    const steps: string[] = [];
+    phone.beforeStep = (step) => steps.push(step);
+    const rowsWritten = () => phone.disk.query("SELECT total_changes() AS count")[0].count;
+    const before = rowsWritten();
+
+    for (let taps = 0; taps < 1_200; taps++) await check(walkId, "101", "tenant_lock");
+
+    expect([steps.length, new Set(steps).size, rowsWritten() - before]).toEqual([1_200, 1, 1_200]);
+  });
+
   it("shows nothing until it is on disk, and nothing if the disk is full", async () => {
     const { phone } = await onSite();
     phone.beforeStep = () => {

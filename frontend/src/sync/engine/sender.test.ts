@@ -172,6 +172,14 @@ describe("sending the queue", () => {
     expect(ids(server.commands)).toEqual([walkId, other, first, second]);
   });
 
+  it("takes a server that says nothing for being offline (bitwarden/mobile#682)", async () => {
+    const { phone, server, clock, task } = await onSite();
+    server.intercept = () => Promise.reject(new ApiError("timeout"));
+    await task("Oil gate");
+    await clock.advance(MINUTE);
+    expect(phone.status).toMatchObject({ connection: "offline", unsentRecords: 1 });
+  });
+
   it("believes requests and not the network's hints (react-native-netinfo#326)", async () => {
     const { phone, server, clock, task } = await onSite();
     server.set({ offline: true });

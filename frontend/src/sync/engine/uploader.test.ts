@@ -1,7 +1,8 @@
 import { describe, expect, it } from "vitest";
-import { ApiError } from "../../api/api";
+import { ApiError, Throttled } from "../../api/api";
 import { refuse } from "../../api/testing/world";
 import { addPhoto, removePhoto, retryPhotos } from "../actions/photos";
+import { DAY_MS } from "../device";
 import { failWrite, MINUTE, onSite, SECOND } from "../testing/on-site";
 import { failedPhotosOf } from "../views/photos";
 
@@ -31,6 +32,40 @@ describe("photos", () => {
       photos: photos.map((id) => ({ id, uploadState: "done" })),
     });
     expect(phone.status.pendingUploads).toBe(0);
+  });
+
+  it("of a week offline all arrive through a tight rate limit, and none fails", async () => {
+    const { phone, server, clock, answeredWalk, photo } = await onSite();
+    server.set({ offline: true });
+    for (let day = 0; day < 7; day++) {
+      const walkId = await answeredWalk();
+      for (let taken = 0; taken < 10; taken++) await photo({ walkId });
+      await phone.save("walk.finish", { walkId });
+      clock.shift(DAY_MS);
+    }
+    const callsByMinute = new Map<number, number>();
+    server.intercept = ({ name, answer }) => {
+      const minute = Math.floor(Number(clock.now()) / MINUTE);
+      // The probe needs no token, so it has an allowance of its own.
+      if (name !== "health") callsByMinute.set(minute, (callsByMinute.get(minute) ?? 0) + 1);
+      if (name !== "health" && callsByMinute.get(minute)! > 10) throw new Throttled();
+      return answer();
+    };
+    server.set({ offline: false });
+    await clock.advance(60 * MINUTE);
+    expect(phone.status).toMatchObject({ unsentRecords: 0, pendingUploads: 0, failedPhotos: 0 });
+    expect(server.all("walk").map(({ state }) => state)).toEqual(Array(7).fill("synced"));
+  });
+
+  it("stop at 500 a walk, with a message and no file left over", async () => {
+    const { phone, server, start, photo } = await onSite();
+    server.set({ offline: true });
+    const walkId = await start();
+    for (let taken = 0; taken < 500; taken++) await photo({ walkId });
+    expect(await addPhoto(phone.store, "camera", { walkId })).toMatchObject({
+      errors: [{ message: "A walk can have at most 500 photos" }],
+    });
+    expect([phone.files.size, phone.status.pendingUploads]).toEqual([500, 500]);
   });
 
   it("are tried again after 5 s, 30 s and 5 min, and then wait for Retry", async () => {

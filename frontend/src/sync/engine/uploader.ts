@@ -1,5 +1,5 @@
 // Uploads photos one at a time, in a lane of their own, so that they never hold up a record.
-import { failedWith, refusedWith, type ApiError } from "../../api/api";
+import { failedWith, refusedWith, Throttled, type ApiError } from "../../api/api";
 import { editPhoto, losePhoto } from "../actions/photos";
 import { logFault } from "../outcome";
 import { Signal } from "../signal";
@@ -74,7 +74,8 @@ export class Uploader {
 
   private async failed({ id, attempts }: LocalPhoto, error: unknown): Promise<void> {
     const { store } = this;
-    // An hour without signal uses up no attempts: the lane backs off instead.
+    // Neither a rate limit nor an hour without signal uses up attempts: the lane backs off instead.
+    if (error instanceof Throttled) throw error;
     if (!isFinal(error) && !(await this.link.isReachable())) throw error;
     logFault(error);
     const delay = isFinal(error) ? undefined : RETRY_DELAYS_MS[attempts];
