@@ -29,6 +29,7 @@ export function CameraFlow({ subject, about, onClose }: Props) {
   const [lens, setLens] = useState<"starting" | "ready" | "broken">("starting");
   const [torch, setTorch] = useState(false);
   const [busy, setBusy] = useState(false);
+  const [leaving, setLeaving] = useState(false);
   const [preview, setPreview] = useState<PhotoView>();
   const [count, setCount] = useState(0);
   const [error, setError] = useState<string>();
@@ -40,13 +41,23 @@ export function CameraFlow({ subject, about, onClose }: Props) {
     if (off || lens === "ready") remember(off);
   }, [off, lens]);
 
+  // Closing the camera under a shot would lose it, so Back waits for the shot to be saved.
+  const leave = () => setLeaving(true);
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (leaving && !busy) close();
+  }, [leaving, busy]);
+
   async function shoot() {
     setBusy(true);
     setError(undefined);
     const uri = await camera.current?.takePhoto().catch(() => null);
     const saved = uri ? await add(uri, subject) : null;
     setBusy(false);
-    if (!saved?.ok) return setError(saved ? reasonOf(saved) : "The camera failed. Try again.");
+    if (!saved?.ok) {
+      setLeaving(false);
+      return setError(saved ? reasonOf(saved) : "The camera failed. Try again.");
+    }
     haptics.tap();
     setPreview(saved.value);
     setCount((before) => before + 1);
@@ -63,7 +74,7 @@ export function CameraFlow({ subject, about, onClose }: Props) {
     <DetailHeader
       title={about}
       subtitle={count > 0 ? `${plural(count, "photo")} saved on device` : "Camera"}
-      onBack={onClose}
+      onBack={leave}
       action={
         !off && (
           <IconButton
@@ -111,11 +122,12 @@ export function CameraFlow({ subject, about, onClose }: Props) {
     </>
   );
   return (
-    <PhotoScreen label="Camera" onClose={onClose} header={header} footer={footer}>
+    <PhotoScreen label="Camera" onClose={leave} header={header} footer={footer}>
       {access === "denied" && <PermissionNotice device="Camera" />}
       {lens === "broken" && (
         <Banner tone="warning" title="The camera didn't start" message="Type a note instead." />
       )}
+      {access === "asking" && <View style={styles.frame} />}
       {access === "granted" && !off && (
         <View style={styles.frame}>
           <Camera

@@ -6,6 +6,7 @@ import { askToDiscard, Banner, Button, IconButton, Row, Sheet, TextField } from 
 import { useFacility, useSubmit } from "@/data";
 import { useDictation } from "@/device/dictation";
 import { useOneAtATime } from "@/forms/use-one-at-a-time";
+import { space } from "@/theme";
 import { useNoteDraft } from "./note-drafts";
 import { PermissionNotice } from "./permission-notice";
 import { reasonOf } from "./reason";
@@ -79,7 +80,7 @@ export function NoteComposer({ subject, title, dictate, notice, onClose }: Props
   }
 
   const footer = (
-    <Row>
+    <Row wrap>
       {shown !== "" && (
         <IconButton icon="trash-outline" label="Discard note" tone="danger" onPress={discard} />
       )}
@@ -114,5 +115,5 @@ export function NoteComposer({ subject, title, dictate, notice, onClose }: Props
 }
 
 const styles = StyleSheet.create({
-  save: { flex: 1, paddingHorizontal: 0 },
+  save: { flexGrow: 1, paddingHorizontal: space.sm },
 });

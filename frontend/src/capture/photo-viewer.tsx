@@ -73,6 +73,7 @@ export function PhotoViewer({ photos, photo, removable, onShow, onClose }: Props
             icon="trash-outline"
             label="Remove photo"
             onPress={confirmRemoval}
+            style={styles.remove}
           />
         )}
         {step("Next photo", "chevron-forward", photos[index + 1])}
@@ -90,5 +91,6 @@ export function PhotoViewer({ photos, photo, removable, onShow, onClose }: Props
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden", borderRadius: radius.lg },
+  remove: { flexShrink: 1 },
   controls: { justifyContent: "space-between" },
 });

@@ -72,7 +72,12 @@ export function ActionButton(props: ActionProps) {
       ]}
     >
       {icon && <Icon name={icon} color={color} size={compact ? 20 : 22} />}
-      <Text variant={compact ? "strong" : "large"} centered style={{ color }}>
+      <Text
+        variant={compact ? "strong" : "large"}
+        maxFontSizeMultiplier={1.3}
+        centered
+        style={{ color }}
+      >
         {label}
       </Text>
     </Touchable>
@@ -107,6 +112,7 @@ const useStyles = themedStyles(({ card, border, fieldBorder, tones }) => ({
   large: { minHeight: size.thumb },
   action: {
     flex: 1,
+    alignSelf: "stretch",
     flexWrap: "wrap",
     alignContent: "center",
     columnGap: 6,

@@ -61,7 +61,7 @@ const useStyles = themedStyles(({ card, border, tones }) => ({
     justifyContent: "center",
     gap: 6,
     maxWidth: "100%",
-    paddingHorizontal: space.lg,
+    paddingHorizontal: 14,
     paddingVertical: space.xs,
     borderRadius: radius.full,
     borderWidth: 1,

@@ -1,9 +1,9 @@
 // What every form field shares: the label above it, and the hint or error below.
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, View } from "react-native";
 import { space } from "@/theme";
 import { Icon } from "./icon";
-import { Column, Row } from "./layout";
+import { Row } from "./layout";
 import { Text } from "./text";
 
 export interface FieldProps {
@@ -12,10 +12,15 @@ export interface FieldProps {
   error?: string | null;
 }
 
-export function Field(props: FieldProps & { aside?: ReactNode; children: ReactNode }) {
-  const { label, hint, error, aside, children } = props;
+interface Props extends FieldProps {
+  aside?: ReactNode;
+  ref?: Ref<View>;
+  children: ReactNode;
+}
+
+export function Field({ label, hint, error, aside, ref, children }: Props) {
   return (
-    <Column style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <Row style={styles.top}>
         <Text variant="label">{label}</Text>
         {aside}
@@ -23,7 +28,7 @@ export function Field(props: FieldProps & { aside?: ReactNode; children: ReactNo
       {children}
       {error ? <FieldError>{error}</FieldError> : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
-    </Column>
+    </View>
   );
 }
 
@@ -39,6 +44,6 @@ export function FieldError({ children }: { children: string }) {
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: space.sm },
+  field: { gap: space.sm, marginTop: space.sm },
   top: { justifyContent: "space-between" },
 });

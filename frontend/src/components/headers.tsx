@@ -29,7 +29,7 @@ function Header(props: Props & { variant: "title" | "heading"; lead?: ReactNode 
     <Row gap="md">
       {lead}
       <View style={styles.words}>
-        <Text variant={variant} role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Text variant={variant} role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

@@ -18,6 +18,7 @@ export { PaletteButton } from "./palette-button";
 export { ProgressBar } from "./progress-bar";
 export { Screen } from "./screen";
 export { SearchField } from "./search-field";
+export { Segments } from "./segments";
 export { SplitView } from "./split-view";
 export { EmptyState, ErrorState, LoadingState } from "./states";
 export { StatusCapsule, type Status } from "./status-capsule";

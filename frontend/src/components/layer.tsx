@@ -1,9 +1,10 @@
 // A native modal window, edge to edge, that measures its own safe area.
-import type { ReactNode } from "react";
-import { Modal } from "react-native";
+import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import { Modal, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useBrowserBack } from "@/device/browser-exits";
 import { Grounded } from "./ground";
+import { TextScaleLimit } from "./pinned";
 
 export interface LayerProps {
   label: string;
@@ -12,8 +13,17 @@ export interface LayerProps {
   children: ReactNode;
 }
 
+const Cover = createContext<(covered: boolean) => void>(() => {});
+
 export function Layer({ label, onClose, children }: LayerProps) {
   useBrowserBack(onClose);
+  const [covered, setCovered] = useState(false);
+  const coverParent = use(Cover);
+  useEffect(() => {
+    coverParent(true);
+    return () => coverParent(false);
+  }, [coverParent]);
+
   return (
     <Modal
       transparent
@@ -21,11 +31,17 @@ export function Layer({ label, onClose, children }: LayerProps) {
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={label}
+      // A phone hides a covered window from screen readers by itself. A browser has to be told.
+      aria-hidden={covered && Platform.OS === "web"}
       onRequestClose={onClose}
     >
       <SafeAreaProvider>
-        {/* Context crosses into a modal, but the ground of the screen under it does not. */}
-        <Grounded value={false}>{children}</Grounded>
+        {/* Context crosses into a modal, but what it says of the screen under it does not hold. */}
+        <Grounded value={false}>
+          <TextScaleLimit value={undefined}>
+            <Cover value={setCovered}>{children}</Cover>
+          </TextScaleLimit>
+        </Grounded>
       </SafeAreaProvider>
     </Modal>
   );

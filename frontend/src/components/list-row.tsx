@@ -1,6 +1,7 @@
 // One row of a list: round icon, title, muted line, statuses, a figure and a chevron.
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { space, type Tone } from "@/theme";
 import { Card } from "./card";
 import { Icon, RoundIcon, type IconName } from "./icon";
@@ -22,6 +23,8 @@ interface Props {
   trailing?: ReactNode;
   /** The row whose detail is open beside the list. */
   selected?: boolean;
+  /** Has no card of its own, as the head of one that holds more. */
+  bare?: boolean;
   onPress?: () => void;
   testID?: string;
 }
@@ -29,6 +32,8 @@ interface Props {
 export function ListRow(props: Props) {
   const { title, subtitle, icon, tone, error, figure, trailing, selected, onPress, testID } = props;
   const statuses = [props.status ?? []].flat();
+  const large = useLargeText();
+  const amount = figure ? <Text variant="strong">{figure}</Text> : null;
   const outline = selected ? "accent" : undefined;
   return (
     <Card
@@ -36,12 +41,13 @@ export function ListRow(props: Props) {
       aria-current={selected}
       onPress={onPress}
       testID={testID}
-      style={styles.row}
+      style={[styles.row, props.bare && styles.bare]}
     >
-      {icon && <RoundIcon name={icon} tone={tone} />}
+      {icon && !large && <RoundIcon name={icon} tone={tone} />}
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {large && amount}
         {error ? (
           <Text variant="caption" tone="danger">
             {error}
@@ -55,7 +61,7 @@ export function ListRow(props: Props) {
           </Row>
         )}
       </View>
-      {figure ? <Text variant="strong">{figure}</Text> : null}
+      {!large && amount}
       {trailing}
       {onPress && <Icon name="chevron-forward" size={18} />}
     </Card>
@@ -64,6 +70,7 @@ export function ListRow(props: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  bare: { padding: 0, borderWidth: 0, backgroundColor: "transparent" },
   words: { flex: 1 },
   statuses: { marginTop: space.xs },
 });

@@ -1,9 +1,11 @@
 // The raised panel of a dialog or a sheet, over a scrim that closes it.
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, themedStyles } from "@/theme";
-import { Column, Row } from "./layout";
+import { FormScroller } from "./form-scroller";
+import { Column } from "./layout";
+import { Pinned } from "./pinned";
 import { Text } from "./text";
 
 export interface PanelProps {
@@ -20,8 +22,12 @@ export function Panel(props: PanelProps & { docked?: boolean; corner?: ReactNode
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <View style={[docked ? styles.docked : styles.centered, { paddingTop: top + space.xl }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={docked ? -bottom : 0}
+      style={styles.scrim}
+    >
+      <View style={[docked ? styles.docked : styles.centered, { paddingTop: top + space.sm }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Column
           gap="md"
@@ -32,26 +38,22 @@ export function Panel(props: PanelProps & { docked?: boolean; corner?: ReactNode
             docked && { paddingBottom: bottom + space.lg },
           ]}
         >
-          <Row style={styles.top}>
-            <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
+          <Pinned style={styles.top}>
+            <Text variant="heading" role="heading" aria-level={2}>
               {title}
             </Text>
             {corner}
-          </Row>
+          </Pinned>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
-              contentContainerStyle={styles.body}
-            >
+            <FormScroller style={styles.scroller} contentStyle={styles.body}>
               {children}
-            </ScrollView>
+            </FormScroller>
           ) : (
             <Column grow style={styles.inset}>
               {children}
             </Column>
           )}
-          {footer ? <Column style={styles.inset}>{footer}</Column> : null}
+          {footer ? <Pinned style={styles.inset}>{footer}</Pinned> : null}
         </Column>
       </View>
     </KeyboardAvoidingView>
@@ -78,8 +80,14 @@ const useStyles = themedStyles(({ scrim, raised, border }) => ({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
-  top: { justifyContent: "space-between", paddingHorizontal: space.lg },
+  top: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    justifyContent: "space-between",
+    paddingHorizontal: space.lg,
+  },
   scroller: { flexGrow: 0 },
   body: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: 2 },
-  inset: { paddingHorizontal: space.lg },
+  inset: { gap: space.sm, paddingHorizontal: space.lg },
 }));

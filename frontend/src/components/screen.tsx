@@ -1,10 +1,12 @@
 // The frame of every screen: a fixed header, a body that scrolls, and a footer within thumb reach,
 // all clear of the notch, the home bar and the keyboard.
 import type { ReactNode, Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size, space } from "@/theme";
+import { FormScroller } from "./form-scroller";
 import { Ground } from "./ground";
+import { Pinned } from "./pinned";
 
 interface Props {
   header?: ReactNode;
@@ -21,22 +23,23 @@ export function Screen({ header, footer, scroll = true, scrollRef, children, tes
   const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
     <Ground>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill} testID={testID}>
+      {/* The keyboard covers the home bar, so the room kept for that is given back. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.fill}
+        testID={testID}
+      >
         <View style={[styles.fill, safe]}>
-          {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
+          {header ? <Pinned style={[styles.column, styles.header]}>{header}</Pinned> : null}
           {scroll ? (
-            <ScrollView
-              ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.column, styles.scrolled]}
-            >
+            <FormScroller ref={scrollRef} contentStyle={[styles.column, styles.scrolled]}>
               {children}
-            </ScrollView>
+            </FormScroller>
           ) : (
             <View style={[styles.column, styles.fill]}>{children}</View>
           )}
-          {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+          {footer ? <Pinned style={[styles.column, styles.footer]}>{footer}</Pinned> : null}
         </View>
       </KeyboardAvoidingView>
     </Ground>
@@ -53,6 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   header: { gap: 10, paddingTop: space.lg, paddingBottom: 10 },
-  scrolled: { flexGrow: 1, paddingBottom: space.xl },
+  scrolled: { paddingBottom: space.xl },
   footer: { paddingTop: space.sm, paddingBottom: space.lg },
 });

@@ -1,9 +1,10 @@
 // A search box that reports its text once typing pauses.
-import { useState } from "react";
+import { use, useState } from "react";
 import { TextInput, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import { fonts, radius, size, space, themedStyles, usePalette } from "@/theme";
 import { Icon } from "./icon";
+import { TextScaleLimit } from "./pinned";
 import { Touchable } from "./touchable";
 
 const PAUSE_MS = 150;
@@ -32,6 +33,7 @@ export function SearchField({ label, onSearch, ...input }: Props) {
     <View style={styles.box}>
       <TextInput
         {...input}
+        maxFontSizeMultiplier={use(TextScaleLimit)}
         role="searchbox"
         aria-label={label}
         placeholder={label}

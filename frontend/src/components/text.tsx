@@ -1,6 +1,8 @@
 // All text in the app: one of the theme's styles, in the palette's colours.
+import { use } from "react";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { textStyles, usePalette, type Tone } from "@/theme";
+import { TextScaleLimit } from "./pinned";
 
 interface Props extends TextProps {
   variant?: keyof typeof textStyles;
@@ -9,6 +11,14 @@ interface Props extends TextProps {
   muted?: boolean;
   centered?: boolean;
 }
+
+/** Type that starts large, or in capitals, would split its words if it grew as far as the rest. */
+const SCALE_LIMITS: Partial<Record<keyof typeof textStyles, number>> = {
+  label: 1.5,
+  heading: 1.7,
+  title: 1.5,
+  figure: 1.5,
+};
 
 export function Text({
   variant = "body",
@@ -23,6 +33,7 @@ export function Text({
   const color = tone ? palette.tones[tone].ink : plain;
   return (
     <NativeText
+      maxFontSizeMultiplier={use(TextScaleLimit) ?? SCALE_LIMITS[variant]}
       {...rest}
       style={[styles[variant], styles.wraps, centered && styles.centered, { color }, style]}
     />

@@ -1,11 +1,11 @@
 // Short messages at the top of the screen, clear of the buttons that a walker is pressing.
-import { AccessibilityInfo } from "react-native";
+// One lies over the back button, so a tap puts it away.
+import { AccessibilityInfo, Pressable } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { radius, size, space, themedStyles, usePalette, type Tone } from "@/theme";
 import { TONE_ICONS } from "./banner";
 import { Icon } from "./icon";
-import { Row } from "./layout";
 import { Text } from "./text";
 
 function show(tone: Tone, message: string, visibilityTime: number) {
@@ -25,21 +25,31 @@ export function ToastHost() {
   return <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
 }
 
-function Notice({ text1, isVisible, props: { tone } }: ToastConfigParams<{ tone: Tone }>) {
+function Notice({ text1, isVisible, hide, props: { tone } }: ToastConfigParams<{ tone: Tone }>) {
   const styles = useStyles();
   const { tones } = usePalette();
   // The library only moves a hidden toast off the screen, where screen readers still find it.
   if (!isVisible) return null;
   return (
-    <Row accessible role="alert" gap="md" style={[styles.toast, { borderColor: tones[tone].ink }]}>
+    <Pressable
+      role="alert"
+      tabIndex={-1}
+      onPress={() => hide()}
+      style={[styles.toast, { borderColor: tones[tone].ink }]}
+    >
       <Icon name={TONE_ICONS[tone]} size={22} tone={tone} />
-      <Text variant="strong">{text1}</Text>
-    </Row>
+      <Text variant="strong" maxFontSizeMultiplier={1.5}>
+        {text1}
+      </Text>
+    </Pressable>
   );
 }
 
 const useStyles = themedStyles(({ raised }) => ({
   toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
     width: "92%",
     maxWidth: size.dialog,
     padding: space.lg,

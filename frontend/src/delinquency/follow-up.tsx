@@ -4,6 +4,7 @@ import { useState } from "react";
 import { GuardedButton } from "@/access/guarded";
 import { askToConfirm, Banner, Button, FieldError, SectionTitle } from "@/components";
 import { useAccess, useActions, useFacility } from "@/data";
+import { ButtonPair } from "@/forms/button-pair";
 import { useCommand } from "@/forms/use-command";
 import { Capped } from "@/lists";
 import { ActionRow } from "./action-row";
@@ -32,21 +33,23 @@ export function FollowUp({ unit }: { unit: Unit }) {
           onPress={() => callTenant(tenantPhone)}
         />
       ) : null}
-      <GuardedButton
-        action="delinquency"
-        kind="secondary"
-        icon="chatbubble-ellipses-outline"
-        label="Log contact"
-        onPress={() => setSheet({ kind: "contact", unit })}
-      />
-      {!denied && !unit.hold && (
-        <Button
+      <ButtonPair>
+        <GuardedButton
+          action="delinquency"
           kind="secondary"
-          icon="hand-left-outline"
-          label="Put on hold"
-          onPress={() => setSheet({ kind: "hold", unit })}
+          icon="chatbubble-ellipses-outline"
+          label="Log contact"
+          onPress={() => setSheet({ kind: "contact", unit })}
         />
-      )}
+        {!denied && !unit.hold && (
+          <Button
+            kind="secondary"
+            icon="hand-left-outline"
+            label="Put on hold"
+            onPress={() => setSheet({ kind: "hold", unit })}
+          />
+        )}
+      </ButtonPair>
       <Capped title="Contact log" items={contacts}>
         {(action) => <ActionRow action={action} />}
       </Capped>

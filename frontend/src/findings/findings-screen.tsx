@@ -7,7 +7,8 @@ import { FindingRow } from "./finding-row";
 
 export function FindingsScreen() {
   const findings = useFindings();
-  const subtitle = `${plural(findings.length, "finding")}, most severe first`;
+  const order = findings.length > 1 ? ", most severe first" : "";
+  const subtitle = plural(findings.length, "finding") + order;
   return (
     <Screen scroll={false} header={<DetailHeader title="Open findings" subtitle={subtitle} />}>
       {findings.length === 0 ? (

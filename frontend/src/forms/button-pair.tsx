@@ -6,9 +6,7 @@ import { Row } from "@/components";
 export function ButtonPair({ children }: { children: ReactNode }) {
   return (
     <Row wrap>
-      {Children.map(children, (button) => (
-        <View style={styles.half}>{button}</View>
-      ))}
+      {Children.map(children, (button) => button && <View style={styles.half}>{button}</View>)}
     </Row>
   );
 }

@@ -67,5 +67,5 @@ export function RefreshButton({ refreshing, refresh }: Refresher) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: space.sm },
-  content: { paddingBottom: space.xl },
+  content: { flexGrow: 1, paddingBottom: space.xl },
 });

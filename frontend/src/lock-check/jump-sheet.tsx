@@ -87,22 +87,29 @@ export function JumpSheet({ walk, heading, onHeading, onClose }: Props) {
   return (
     <Sheet title="Jump to a door" scroll={false} onClose={onClose} footer={footer}>
       <SearchField label="Search doors" onSearch={setSearch} />
-      {buildings.length > 1 && (
+      {/* The keyboard leaves room for the chips or for what is found, but not for both. */}
+      {!search && buildings.length > 1 && (
         <ChipRow label="Go to a building">
           {buildings.map((name) => (
             <Chip key={name} label={buildingName(name)} onPress={() => goToBuilding(name)} />
           ))}
         </ChipRow>
       )}
-      <Row wrap>
-        <Chip
-          label="Unchecked only"
-          selected={uncheckedOnly && !search}
-          disabled={search !== ""}
-          onPress={() => setUncheckedOnly(!uncheckedOnly)}
-        />
-        <Chip label="Reverse order" icon="swap-vertical" selected={reversed} onPress={turnRound} />
-      </Row>
+      {!search && (
+        <Row wrap>
+          <Chip
+            label="Unchecked only"
+            selected={uncheckedOnly}
+            onPress={() => setUncheckedOnly(!uncheckedOnly)}
+          />
+          <Chip
+            label="Reverse order"
+            icon="swap-vertical"
+            selected={reversed}
+            onPress={turnRound}
+          />
+        </Row>
+      )}
       {listed.length > 0 ? (
         <CardList
           query={`${search}/${uncheckedOnly}/${reversed}`}

@@ -2,15 +2,7 @@
 import { allQuestions, formatDateTime, type AuditNames, type WalkDetail } from "@walkthrough/core";
 import { useMemo, useState } from "react";
 import { AuditTrail } from "@/audit/audit-trail";
-import {
-  Chip,
-  ChipRow,
-  DetailHeader,
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  Screen,
-} from "@/components";
+import { DetailHeader, EmptyState, ErrorState, LoadingState, Screen, Segments } from "@/components";
 import { useFacility, useWalkDetail } from "@/data";
 import { AnswerList } from "./answer-list";
 import { DoorList } from "./door-list";
@@ -69,17 +61,11 @@ function FinishedWalk({ walk }: { walk: LoadedWalk }) {
         title={detail.templateName}
         subtitle={formatDateTime(detail.finishedAt ?? detail.startedAt, timezone)}
       />
-      <ChipRow label="Parts of the walk">
-        {PARTS.filter((name) => !absent[name]).map((name) => (
-          <Chip
-            key={name}
-            role="radio"
-            label={name}
-            selected={name === part}
-            onPress={() => setPart(name)}
-          />
-        ))}
-      </ChipRow>
+      <Segments
+        parts={PARTS.filter((name) => !absent[name]).map((name) => ({ name, value: name }))}
+        value={part}
+        onChange={setPart}
+      />
     </>
   );
   return (

@@ -100,7 +100,7 @@ function Facts({ detail }: { detail: WalkDetail }) {
       <ValueRow label="Finished" value={formatDateTime(finishedAt, timezone)} />
       <ValueRow label="Duration" value={formatDuration(elapsedSeconds(startedAt, finishedAt))} />
       {tally?.doors ? <ValueRow label="Doors checked" value={coverageOf(tally)} /> : null}
-      {uncheckedReason ? <ValueRow label="Why not all" value={uncheckedReason} /> : null}
+      {uncheckedReason ? <ValueRow label="Unchecked because" value={uncheckedReason} /> : null}
       {detail.cameraDenied && <ValueRow label="Camera" value="No photo could be taken" />}
     </Card>
   );

@@ -124,7 +124,11 @@ function FailedPhoto({ photo, onRetry }: { photo: PhotoView; onRetry: () => void
   return (
     <Card tone="danger" testID="sync-failed-photo">
       <Row gap="md">
-        <Image source={source} alt={`Photo taken ${when}`} style={styles.thumbnail} />
+        <Image
+          source={source}
+          accessibilityLabel={`Photo taken ${when}`}
+          style={styles.thumbnail}
+        />
         <Column grow gap="xs">
           <Text variant="control">{when}</Text>
           <Text variant="caption" tone="danger">

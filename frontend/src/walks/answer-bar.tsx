@@ -10,7 +10,7 @@ interface Props {
   result: Result | null;
   onAnswer: (result: Result) => Promise<void>;
   onward: Action;
-  /** Nothing is left to answer, so going onward is the main action. */
+  /** This item needs nothing more, so going onward is the main action. */
   done: boolean;
 }
 

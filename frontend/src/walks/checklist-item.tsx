@@ -3,7 +3,7 @@ import { ITEM_NEEDS, type ChecklistRow, type ItemNeed } from "@walkthrough/core"
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { WalkEvidence } from "@/capture/walk-evidence";
-import { Card, Column, Icon, Row, SectionTitle, StatusCapsule, Text } from "@/components";
+import { Card, Icon, Row, SectionTitle, StatusCapsule, Text } from "@/components";
 import { useWalk } from "@/data";
 import { MakeTaskButton } from "@/findings/make-task-button";
 import { space } from "@/theme";
@@ -39,15 +39,17 @@ export const ChecklistItem = memo(function ChecklistItem(props: Props) {
       >
         <Row>
           {followUpOf !== null && <Icon name="return-down-forward" />}
-          <Column grow gap="xs">
-            <Text variant={current ? "heading" : "strong"} muted={!current && result !== null}>
-              {text}
-            </Text>
-            {current && hint ? <Text variant="caption">{hint}</Text> : null}
-          </Column>
+          <Text
+            variant={current ? "heading" : "strong"}
+            muted={!current && result !== null}
+            style={styles.words}
+          >
+            {text}
+          </Text>
           {tone && <StatusCapsule tone={tone} label={label} />}
           {props.next && <Text variant="caption">Next</Text>}
         </Row>
+        {current && hint ? <Text variant="caption">{hint}</Text> : null}
         {shownNeed && (
           <Row>
             <Icon name="alert-circle" tone="danger" />
@@ -70,5 +72,6 @@ function ItemTask({ walkId, ...item }: Pick<Props, "walkId" | "id" | "text">) {
 
 const styles = StyleSheet.create({
   item: { gap: space.sm, paddingBottom: space.sm },
+  words: { flex: 1 },
   followUp: { marginLeft: space.lg },
 });

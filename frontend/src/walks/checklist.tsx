@@ -13,6 +13,7 @@ import type { Action } from "@/components/banner";
 import type { useSubmit } from "@/data";
 import { haptics } from "@/device/haptics";
 import { useSteadyCallback } from "@/hooks/use-steady-callback";
+import { useShortWindow } from "@/lock-check/use-short-window";
 import { AnswerBar } from "./answer-bar";
 import { ChecklistItem } from "./checklist-item";
 
@@ -29,6 +30,8 @@ interface Props {
   needs: ReadonlyMap<string, ItemNeed>;
   /** How often Finish has been blocked. Each time scrolls to the current item again. */
   blockedTries: number;
+  /** Marks every item that stands in the way of Finish. */
+  blocked: boolean;
   /** Where to go once every item is answered. */
   onward: Action;
   save: ReturnType<typeof useSubmit>;
@@ -36,16 +39,18 @@ interface Props {
 }
 
 export function Checklist(props: Props) {
-  const { header, walk, rows, current, needs, blockedTries, onward, save } = props;
+  const { header, walk, rows, current, needs, blockedTries, blocked, onward, save } = props;
   const goTo = useSteadyCallback(props.onGoTo);
   const list = useRef<FlashListRef<ChecklistRow>>(null);
   const [laidOut, setLaidOut] = useState(false);
   const index = rows.indexOf(current);
   const next = nextUnanswered(rows, current.id);
+  // A Fail's card is tall, and on a small screen it needs the glimpse's room.
+  const cramped = useShortWindow() && current.result === "fail";
 
   useEffect(() => {
-    if (laidOut) void list.current?.scrollToIndex({ index, viewOffset: -GLIMPSE });
-  }, [index, blockedTries, laidOut]);
+    if (laidOut) void list.current?.scrollToIndex({ index, viewOffset: cramped ? 0 : -GLIMPSE });
+  }, [index, blockedTries, laidOut, cramped]);
 
   async function answer(result: Result) {
     const itemId = current.id;
@@ -65,7 +70,7 @@ export function Checklist(props: Props) {
       result={current.result}
       onAnswer={answer}
       onward={skip ?? onward}
-      done={!next && current.result !== null}
+      done={!needs.has(current.id)}
     />
   );
   return (
@@ -83,7 +88,7 @@ export function Checklist(props: Props) {
             walkId={walk.id}
             heading={item.section !== rows[at - 1]?.section ? item.section : null}
             need={needs.get(item.id)}
-            highlighted={blockedTries > 0 && needs.has(item.id)}
+            highlighted={blocked && needs.has(item.id)}
             current={item === current}
             next={item === next}
             onPress={goTo}

@@ -1,9 +1,10 @@
 // The templates that a walk can start from, those that are due first.
-import { isDue, plural, unitsInScope, type Template } from "@walkthrough/core";
+import { FREQUENCIES, isDue, plural, unitsInScope, type Template } from "@walkthrough/core";
 import { router } from "expo-router";
 import { memo, useMemo } from "react";
 import { askToConfirm, Banner, ListRow, SectionTitle, StatusCapsule, toast } from "@/components";
 import {
+  useAccess,
   useFacility,
   useRecentWalks,
   useSubmit,
@@ -20,6 +21,10 @@ import { FREQUENCY_NAMES } from "@/templates/describe";
 const NO_UNITS_YET =
   "This facility's units haven't downloaded yet. Connect for a moment, then start the walk.";
 
+/** The most frequent come first, and among them the lock check, which opens the day. */
+const rank = ({ frequency, unitScope }: Template) =>
+  2 * (frequency ? FREQUENCIES.indexOf(frequency) : FREQUENCIES.length) + (unitScope ? 0 : 1);
+
 export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWalks: LiveWalk[] }) {
   const facility = useFacility();
   const templates = useTemplates();
@@ -28,6 +33,7 @@ export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWa
   const finished = useRecentWalks();
   const submit = useSubmit();
   const now = useNow();
+  const setsUp = useAccess("manageTemplates") === null;
 
   const routes = useMemo(
     () =>
@@ -46,7 +52,7 @@ export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWa
       const due = !isOpen(route.template) && isDue(frequency, finishes, now, facility.timezone);
       return { ...route, due };
     })
-    .sort((a, b) => Number(b.due) - Number(a.due));
+    .sort((a, b) => Number(b.due) - Number(a.due) || rank(a.template) - rank(b.template));
 
   const { tap: start } = useSingleTap(async ({ template, doors }: (typeof routes)[number]) => {
     if (template.unitScope && !loaded) return toast.warning(NO_UNITS_YET);
@@ -81,7 +87,12 @@ export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWa
         <Banner
           tone="neutral"
           title="No checklists on this phone yet"
-          message="They download when you are online. A manager sets them up under Templates."
+          message={`They download when you are online. ${setsUp ? "Make one from a starter, or paste your own." : "A manager sets them up under Templates."}`}
+          action={
+            setsUp
+              ? { label: "Set one up", onPress: () => router.push("/template/new") }
+              : undefined
+          }
         />
       )}
       {choices.map((choice) => (

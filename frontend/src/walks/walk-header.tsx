@@ -3,15 +3,14 @@ import { findingCount, plural, type Tally } from "@walkthrough/core";
 import { memo } from "react";
 import {
   Button,
+  Column,
   DetailHeader,
   PaletteButton,
   ProgressBar,
   Row,
-  Text,
-  Touchable,
+  Segments,
 } from "@/components";
 import { useSteadyCallback } from "@/hooks/use-steady-callback";
-import { radius, space, themedStyles } from "@/theme";
 import type { Place } from "./place";
 import { outOf } from "./progress-words";
 import { WalkMenu } from "./walk-menu";
@@ -32,9 +31,14 @@ interface Props {
 
 const PALETTE_BUTTON = <PaletteButton />;
 
+const segmentOf = (part: { view: View; name: string; done: number; total: number }) => ({
+  value: part.view,
+  name: part.name,
+  count: outOf(part.done, part.total),
+  testID: `walk-tab-${part.view}`,
+});
+
 export function WalkHeader({ walkId, startedAt, title, tally, view, saved, ...on }: Props) {
-  const styles = useStyles();
-  const onView = useSteadyCallback(on.onView);
   const onFinish = useSteadyCallback(on.onFinish);
   const parts = [
     { view: "checklist" as const, name: "Checklist", done: tally.answered, total: tally.items },
@@ -54,47 +58,14 @@ export function WalkHeader({ walkId, startedAt, title, tally, view, saved, ...on
       <DetailHeader title={title} subtitle={subtitle} action={PALETTE_BUTTON} />
       <ProgressBar label={`${name} progress`} done={done} total={total} />
       <Row>
-        <Row grow role="tablist" style={styles.tabs}>
-          {parts.map((part) => (
-            <Tab
-              key={part.view}
-              view={part.view}
-              name={part.name}
-              count={outOf(part.done, part.total)}
-              selected={part.view === view}
-              onView={onView}
-            />
-          ))}
-        </Row>
+        <Column grow>
+          <Segments parts={parts.map(segmentOf)} value={view} onChange={on.onView} />
+        </Column>
         <Exits walkId={walkId} onFinish={onFinish} />
       </Row>
     </>
   );
 }
-
-type TabProps = Pick<Props, "view" | "onView"> & { name: string; count: string; selected: boolean };
-
-const Tab = memo(function Tab({ view, name, count, selected, onView }: TabProps) {
-  const styles = useStyles();
-  const words = { tone: selected ? "accent" : undefined, maxFontSizeMultiplier: 1.2 } as const;
-  return (
-    <Touchable
-      role="tab"
-      testID={`walk-tab-${view}`}
-      aria-selected={selected}
-      aria-label={`${name} ${count}`}
-      onPress={() => onView(view)}
-      style={[styles.tab, selected && styles.selected]}
-    >
-      <Text variant="control" {...words}>
-        {name}
-      </Text>
-      <Text variant="small" muted {...words}>
-        {count}
-      </Text>
-    </Touchable>
-  );
-});
 
 const Exits = memo(function Exits({ walkId, onFinish }: Pick<Props, "walkId" | "onFinish">) {
   return (
@@ -104,22 +75,3 @@ const Exits = memo(function Exits({ walkId, onFinish }: Pick<Props, "walkId" | "
     </>
   );
 });
-
-const useStyles = themedStyles(({ card, border, tones }) => ({
-  tabs: {
-    gap: 0,
-    borderRadius: radius.full,
-    backgroundColor: card,
-    boxShadow: `inset 0 0 0 1px ${border}`,
-  },
-  tab: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: space.xs,
-    borderRadius: radius.full,
-    borderWidth: 1,
-    borderColor: "transparent",
-  },
-  selected: { borderColor: tones.accent.ink, backgroundColor: tones.accent.fill },
-}));

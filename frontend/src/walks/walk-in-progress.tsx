@@ -33,7 +33,7 @@ export function WalkInProgress({ live }: { live: LiveWalk }) {
   const [note, setNote] = useState<(NoteDraft & { notice?: string }) | undefined>(() =>
     unsavedNotes().find(({ open }) => open),
   );
-  const [blockedTries, setBlockedTries] = useState(0);
+  const [block, setBlock] = useState({ tries: 0, needs: 0 });
   const [finishing, setFinishing] = useState(false);
 
   const tally = tallyOf(walk);
@@ -41,7 +41,9 @@ export function WalkInProgress({ live }: { live: LiveWalk }) {
   const rows = checklistOf(walk);
   const row = place.view === "checklist" ? currentRow(rows, place) : undefined;
   const door = useUnit(row ? null : doorsAhead(walk, place.heading, 1)[0]);
-  const blocked = blockedTries > 0 && needs.size > 0;
+  // The red lasts until the walker gets going again, so a stray tap on Finish doesn't stain the walk.
+  if (needs.size < block.needs) setBlock({ ...block, needs: 0 });
+  const blocked = block.needs > 0;
 
   function finish() {
     const [unsaved] = unsavedNotes();
@@ -50,7 +52,7 @@ export function WalkInProgress({ live }: { live: LiveWalk }) {
     if (!itemId) return setFinishing(true);
     haptics.fail();
     setPlace({ ...place, view: "checklist", itemId });
-    setBlockedTries(blockedTries + 1);
+    setBlock({ tries: block.tries + 1, needs: needs.size });
   }
 
   const switchTo = (view: typeof place.view) => setPlace({ ...place, view });
@@ -88,7 +90,8 @@ export function WalkInProgress({ live }: { live: LiveWalk }) {
           rows={rows}
           current={row}
           needs={needs}
-          blockedTries={blockedTries}
+          blockedTries={block.tries}
+          blocked={blocked}
           onward={tally.doorsChecked < tally.doors ? toDoors : toFinish}
           save={save}
           onGoTo={(itemId) => setPlace({ ...place, itemId })}
