@@ -33,6 +33,8 @@ async function migrateUnderLock(pool: pg.Pool) {
 const connectionTo = (connectionString: string) => ({
   connectionString,
   connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  // In a local zone, an old enough time is written with an offset that `Date` can't read.
+  options: "-c TimeZone=UTC -c DateStyle=ISO",
   application_name: `walkthrough ${randomUUID()}`,
 });
 
