@@ -7,7 +7,7 @@ const library = { includeEntryExports: true };
 
 export default {
   // Programs that come from the system, and that the docs name.
-  ignoreBinaries: ["micromamba", "pdftoppm"],
+  ignoreBinaries: ["micromamba", "pdftoppm", "prlimit"],
   workspaces: {
     // The bundle needs these beside it. cli/src/package.test.ts holds them to the backend's.
     ".": { ignoreDependencies: Object.keys(dependencies).filter((name) => name !== "sharp") },

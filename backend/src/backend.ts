@@ -30,7 +30,7 @@ export async function createBackend(config: Config, options: BackendOptions = {}
     clock = systemClock,
     log = createLog(config.logLevel),
   } = options;
-  const database = options.database ?? (await openDatabase(config, log));
+  const database = options.database ?? (await openDatabase(config, log, { timeLimits: true }));
   const jobs = new JobQueue(database, log, workers);
   const platform: Platform = {
     config,

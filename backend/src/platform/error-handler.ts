@@ -8,7 +8,10 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   const { statusCode = 500, message } = error;
 
   if (statusCode === 404) return refuse("not_found");
-  if (statusCode === 413) return refuse("too_large", { field: "body", message });
+  if (statusCode === 413) {
+    const limit = `A body can be at most ${request.server.initialConfig.bodyLimit! / 1024 ** 2} MB.`;
+    return refuse("too_large", { field: "body", message: limit });
+  }
   if (statusCode === 406 || statusCode === 415) {
     return refuse("unsupported_type", { field: "body", message });
   }

@@ -7,6 +7,9 @@ import { SetupError } from "./setup-error";
 
 const STALE_AFTER_MS = 10_000;
 
+// proper-lockfile would make a write past `ulimit -f` fatal. With a listener, the write just fails.
+process.on("SIGXFSZ", () => undefined);
+
 /** Waits out the lock of a process that crashed, and resolves to the function that frees ours. */
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   await mkdir(folder, { recursive: true, mode: 0o700 });

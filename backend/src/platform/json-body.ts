@@ -1,8 +1,16 @@
 // Reads a JSON body, refusing what PostgreSQL could not store or a recursive reader not survive.
+import { formatCount } from "@walkthrough/core";
 import type { FastifyRequest } from "fastify";
 import { refuse } from "./errors";
 
 const DEEPEST = 32;
+/** A schema complains about every entry before it counts them, and millions would take minutes. */
+const MOST_ENTRIES = 250_000;
+
+interface Reading {
+  acceptsNul: boolean;
+  listEntries: number;
+}
 
 export const nulRefusal = (field: string) =>
   refuse("malformed", { field, message: "Text can't contain a NUL character." });
@@ -10,10 +18,14 @@ export const nulRefusal = (field: string) =>
 /** Half of an emoji, as cutting text to a length can leave, is not valid in `jsonb`. */
 const LONE_SURROGATE = /\p{Surrogate}/gu;
 
-function inspect(parent: Record<string, unknown>, path: string[], acceptsNul: boolean) {
+function inspect(parent: Record<string, unknown>, path: string[], reading: Reading) {
   if (path.length >= DEEPEST) {
     const message = `The body is nested more than ${DEEPEST} levels deep.`;
     throw refuse("malformed", { field: "body", message });
+  }
+  if (Array.isArray(parent) && (reading.listEntries += parent.length) > MOST_ENTRIES) {
+    const message = `A body's lists can hold at most ${formatCount(MOST_ENTRIES)} entries in all.`;
+    throw refuse("too_large", { field: "body", message });
   }
   for (const key in parent) {
     const value = parent[key];
@@ -21,11 +33,11 @@ function inspect(parent: Record<string, unknown>, path: string[], acceptsNul: bo
     if (key === "__proto__") {
       throw refuse("malformed", { field: path.join("."), message: "That name is not allowed." });
     } else if (typeof value === "string") {
-      if (!acceptsNul && value.includes("\0")) throw nulRefusal(path.join("."));
+      if (!reading.acceptsNul && value.includes("\0")) throw nulRefusal(path.join("."));
       const mended = value.replace(LONE_SURROGATE, "\ufffd");
       if (mended !== value) parent[key] = mended;
     } else if (typeof value === "object" && value !== null) {
-      inspect(value as Record<string, unknown>, path, acceptsNul);
+      inspect(value as Record<string, unknown>, path, reading);
     }
     path.pop();
   }
@@ -40,7 +52,8 @@ export async function readJson(request: FastifyRequest, bytes: Buffer): Promise<
     throw refuse("malformed", { field: "body", message: "The body is not valid JSON." });
   }
   if (typeof body === "object" && body !== null) {
-    inspect(body as Record<string, unknown>, [], request.routeOptions.config.acceptsNul ?? false);
+    const { acceptsNul = false } = request.routeOptions.config;
+    inspect(body as Record<string, unknown>, [], { acceptsNul, listEntries: 0 });
   }
   return body;
 }

@@ -1,6 +1,6 @@
 // The log: JSON lines that hold no token, no request body and none of a query's values.
 import { DrizzleQueryError } from "drizzle-orm";
-import { pino, type DestinationStream, type Logger } from "pino";
+import { destination, pino, type DestinationStream, type Logger } from "pino";
 
 interface LoggedError {
   type: string;
@@ -31,7 +31,11 @@ export function describeError(error: unknown): LoggedError {
   };
 }
 
-export function createLog(level: string, destination?: DestinationStream): Logger {
+/** On a full disk this drops lines. pino's default would throw, and then never let the process end. */
+const standardOutput = () =>
+  destination({ sync: true, maxLength: 2 ** 24 }).on("error", () => undefined);
+
+export function createLog(level: string, output: DestinationStream = standardOutput()): Logger {
   return pino(
     {
       level,
@@ -39,6 +43,6 @@ export function createLog(level: string, destination?: DestinationStream): Logge
       formatters: { level: (label) => ({ level: label }) },
       serializers: { err: describeError },
     },
-    destination,
+    output,
   );
 }

@@ -26,8 +26,10 @@ export interface Platform {
 export async function openDatabase(
   { databaseUrl, dataDir }: Pick<Config, "databaseUrl" | "dataDir">,
   log: Logger,
+  /** A server wants time limits. A backup's statements may take as long as they need. */
+  options?: { timeLimits: boolean },
 ): Promise<Database> {
-  if (databaseUrl) return (await import("./postgres")).openPostgres(databaseUrl, log);
+  if (databaseUrl) return (await import("./postgres")).openPostgres(databaseUrl, log, options);
   return (await import("./embedded-database")).openEmbeddedDatabase(dataDir, log);
 }
 

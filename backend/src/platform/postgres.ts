@@ -5,8 +5,9 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import type { Logger } from "pino";
-import { DRIZZLE_OPTIONS, rowsOf, type Database, type Db } from "./database";
+import { rowsOf, type Database, type Db } from "./database";
 import { MIGRATIONS_DIR } from "./package-files";
+import { drizzleOn, TIME_LIMITS } from "./postgres-faults";
 import { rootCause, SetupError } from "./setup-error";
 
 const MIGRATION_LOCK = 0x77616c6b;
@@ -18,15 +19,16 @@ async function requireUtf8(client: pg.ClientBase) {
   if (encoding !== "UTF8") throw new Error(`It is in ${encoding}. Create it with encoding UTF8`);
 }
 
-async function migrateUnderLock(pool: pg.Pool) {
-  const client = await pool.connect();
+async function migrateUnderLock(connection: pg.ClientConfig) {
+  const client = new pg.Client(connection).on("error", () => undefined);
+  await client.connect();
   try {
     await requireUtf8(client);
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
   } finally {
     // Ending the connection frees the lock, whatever state a failure left it in.
-    client.release(true);
+    await client.end();
   }
 }
 
@@ -67,21 +69,26 @@ export async function usedByAnotherProcess(db: Db): Promise<boolean> {
   return others.length > 0;
 }
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
-  const connection = connectionTo(connectionString);
+export async function openPostgres(
+  connectionString: string,
+  log: Logger,
+  { timeLimits = false } = {},
+): Promise<Database> {
+  const unlimited = connectionTo(connectionString);
+  const connection = { ...unlimited, ...(timeLimits && TIME_LIMITS) };
   const pool = new pg.Pool({ ...connection, min: 1, max: 16, keepAlive: true });
   // With no listener, a connection that drops between two queries ends the process.
   pool.on("error", (err) => log.warn({ err }, "Lost a database connection"));
   pool.on("connect", (client) => client.on("error", () => undefined));
 
   try {
-    await migrateUnderLock(pool);
+    await migrateUnderLock(unlimited);
   } catch (error) {
     await pool.end();
     throw new SetupError(`Can't use the database at DATABASE_URL: ${rootCause(error)}`);
   }
   return {
-    db: drizzle(pool, DRIZZLE_OPTIONS),
+    db: drizzleOn(pool),
     queueOptions: { ...connection, max: 4 },
     exclusive: false,
     close: () => pool.end(),

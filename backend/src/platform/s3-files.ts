@@ -24,7 +24,7 @@ export function s3Files({ url, region, accessKeyId, secretAccessKey }: S3Setting
       const body = Buffer.from(await response.arrayBuffer());
       if (response.ok) return body;
       const code = /<Code>(\w+)<\/Code>/.exec(body.toString())?.[1] ?? response.statusText;
-      if (code === "NoSuchKey") return null;
+      if (code === "NoSuchKey" && init?.method !== "PUT") return null;
       throw new Error(`The S3 server answered ${response.status} ${code}`);
     });
 

@@ -18,7 +18,7 @@ beforeAll(async () => {
   await writeFile(join(webRoot, SCRIPT), "");
   t = await createTestApp({
     webRoot,
-    configure: (settings) => (settings.rateLimits = { perUser: 3 }),
+    configure: (settings) => (settings.rateLimits = { perUser: 3, perAddress: 5 }),
   });
 });
 afterAll(() => t.close().then(() => rm(webRoot, { recursive: true })));
@@ -94,6 +94,20 @@ it("throttles one user without touching another, and says when to come back", as
   expect(status).toBe(429);
   expect(Number(headers["retry-after"]) * 1000).toBeLessThanOrEqual(MINUTE_MS);
   expect((await t.as("walker").get("/me")).status).toBe(200);
+});
+
+it("throttles one address's sign-ins, but not its probes, its users or another address", async () => {
+  const token = await t.token("collector");
+  const status = async (url: string, remoteAddress = "192.0.2.1") =>
+    (await t.withToken(token).request({ url, remoteAddress })).status;
+  for (let n = 0; n < 5; n++) expect(await status("/ready")).toBe(200);
+  const signIn = { method: "POST", url: "/auth/sso/start", remoteAddress: "192.0.2.1" } as const;
+  expect((await t.anonymous.request(signIn)).body.code).toBe("too_many_requests");
+  expect([
+    await status("/health"),
+    await status("/me"),
+    await status("/ready", "192.0.2.2"),
+  ]).toEqual([200, 200, 200]);
 });
 
 it("logs a failed query without its values", async () => {

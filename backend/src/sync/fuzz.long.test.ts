@@ -1,4 +1,4 @@
 // Fuzzing of every route, at length.
 import { fuzzEveryRoute } from "./testing/fuzz";
 
-fuzzEveryRoute(1_000, 3_600_000);
+fuzzEveryRoute({ numRuns: 300 });

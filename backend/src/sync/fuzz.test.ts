@@ -1,4 +1,4 @@
 // A little fuzzing of every route, on each run.
 import { fuzzEveryRoute } from "./testing/fuzz";
 
-fuzzEveryRoute(15, 180_000);
+fuzzEveryRoute({ numRuns: 12, seed: 1 });

@@ -20,6 +20,7 @@ export function launch(program: string, args: string[], cwd: string, env: object
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text));
   const ended = once(child, "close").then(([status]) => ({ status, output }));
   return {
+    pid: child.pid,
     ended,
     async saying(words: string) {
       await vi.waitUntil(() => output.includes(words) || child.exitCode !== null, PATIENCE);

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { CommandInput, CommandType, Permission, Template, Unit } from "@walkthrough/core";
 import { handlers } from "../../app";
 import type { TestClient } from "../../testing/test-client";
-import { apply, beginWalk, command, uploadPhoto } from "./commands";
+import { apply, beginWalk, command, send, uploadPhoto } from "./commands";
 
 /** One of everything, made by `manager` at the template's facility. */
 export async function makeScene(manager: TestClient, template: Template, { id: unitId }: Unit) {
@@ -14,11 +14,12 @@ export async function makeScene(manager: TestClient, template: Template, { id: u
   const task = command("task.create", { facilityId, title: "Sweep" });
   const note = command("note.add", { facilityId, walkId, text: "Damp", source: "typed" });
   await apply(manager, [check, door, task, note, command("walk.finish", { walkId: doneId })]);
-  const photoId: string = randomUUID();
-  await uploadPhoto(manager, { uuid: photoId, walkId });
+  const photos = { photoId: randomUUID() as string, unitPhotoId: randomUUID() as string };
+  await uploadPhoto(manager, { uuid: photos.photoId, walkId });
+  await uploadPhoto(manager, { uuid: photos.unitPhotoId, unitId });
   const reportId: string = (await manager.post(`/walks/${doneId}/report`)).body.id;
   const made = { checkId: check.id, findingId: door.id, taskId: task.id, noteId: note.id };
-  return { facilityId, templateId, unitId, walkId, doneId, photoId, reportId, ...made };
+  return { facilityId, templateId, unitId, walkId, doneId, reportId, ...photos, ...made };
 }
 export type Scene = Awaited<ReturnType<typeof makeScene>>;
 
@@ -28,6 +29,8 @@ export interface Sample {
   /** As in the table of routes: `GET /walks/:id`. */
   route: string;
   type?: CommandType;
+  /** Tells apart the further samples of a route whose rules depend on its data. */
+  variant?: string;
   /** Any one of these is enough. With none listed, being assigned is. */
   needs: Grant[];
   /** For the path's `:id`. */
@@ -50,7 +53,10 @@ function commandSamples(scene: Scene): { [Type in CommandType]: [Grant[], Comman
       { facilityId, templateId, templateVersion: 1, deviceTz: "UTC", unitIds: [unitId] },
     ],
     "walk.answer": [["walks"], { walkId, itemId: "gate", result: "na" }],
-    "walk.checkUnit": [["walks"], { walkId, unitId, seen: "tampered" }],
+    "walk.checkUnit": [
+      ["walks"],
+      { walkId, unitId, seen: "tampered", closesFindingIds: [findingId] },
+    ],
     "walk.undoCheck": [["walks"], { walkId, unitId, checkId }],
     "walk.addDoor": [["walks"], { walkId, number: "Z9" }],
     "walk.finish": [["walks"], { walkId, photos: [{ id: photoId, unitId }] }],
@@ -78,8 +84,22 @@ export function samplesFor(scene: Scene): Sample[] {
     return { route: `POST ${handlers[type].path}`, type, needs, data };
   });
   const template = { id: "new", facilityId, name: "New", items: [{ id: "a", text: "A" }] };
+  const variant = <Type extends CommandType>(
+    type: Type,
+    variant: string,
+    needs: Grant[],
+    data: CommandInput<Type>,
+  ) => ({ route: `POST ${handlers[type].path}`, type, variant, needs, data });
+  const rental = { unitId, rentalRef: "1/1" };
   return [
     ...commands,
+    variant("note.add", "at a unit", [], { facilityId, unitId, text: "Damp", source: "typed" }),
+    variant("delinquency.act", "a contact", ["delinquency"], {
+      ...rental,
+      type: "contact",
+      method: "call",
+    }),
+    variant("delinquency.act", "a removal", ["overlock"], { ...rental, type: "remove_overlock" }),
     { route: "GET /facilities/:id/units", needs: [], id: facilityId },
     { route: "GET /facilities/:id/fms-status", needs: [], id: facilityId },
     { route: "POST /facilities/:id/refresh", needs: [], id: facilityId },
@@ -103,9 +123,16 @@ export function samplesFor(scene: Scene): Sample[] {
       data: { to: ["dm@example.com"] },
     },
     { route: "POST /photos", needs: REVIEW, data: { walkId, unitId, noteId } },
+    { route: "POST /photos", variant: "at a unit", needs: [], data: { unitId } },
     { route: "GET /photos/:id", needs: REVIEW, id: photoId },
+    { route: "GET /photos/:id", variant: "at a unit", needs: [], id: scene.unitPhotoId },
   ];
 }
+
+export const nameOf = ({ route, variant }: Sample) => (variant ? `${route}, ${variant}` : route);
+
+/** Ids that name nothing. */
+export const nowhere = new Proxy({} as Scene, { get: () => randomUUID() });
 
 const asText = (data: object = {}) =>
   Object.fromEntries(
@@ -126,4 +153,16 @@ export function call(client: TestClient, { route, type, id = "", data }: Sample)
     ...(type && { id: randomUUID(), at: new Date().toISOString() }),
     ...data,
   });
+}
+
+/** How `sample` fares at its own route and, if it is a command, in a phone's queue. */
+export async function answersTo(client: TestClient, sample: Sample) {
+  const { status, body } = await call(client, sample);
+  if (!sample.type) return { status, errors: body?.errors };
+  const [result] = await send(client, [command(sample.type, sample.data as never)]);
+  return {
+    status,
+    errors: body.errors,
+    queued: { status: result?.status, errors: result?.errors },
+  };
 }

@@ -19,10 +19,10 @@ export interface World {
 }
 
 /** Filled in before the file's first test. */
-export function setUpWorld(): World {
+export function setUpWorld(issuer?: () => string): World {
   const world = {} as World;
   beforeAll(async () => {
-    const t = await createTestApp();
+    const t = await createTestApp({ issuer: issuer?.() });
     const rented = (await loadUnits(t, "north")).filter(({ status }) => status === "occupied");
     Object.assign(world, {
       t,
