@@ -104,10 +104,14 @@ export function describeCommand({ type, data }: Command, names: AuditNames): str
   }
 }
 
-export function describeEvent({ id, action, at, detail }: AuditEvent, names: AuditNames): string {
-  if (isCommandType(action)) {
-    return describeCommand({ id, type: action, at, data: detail } as Command, names);
-  }
+/** The command that left this event, if one did. */
+export const commandOf = ({ id, action, at, detail }: AuditEvent): Command | undefined =>
+  isCommandType(action) ? ({ id, type: action, at, data: detail } as Command) : undefined;
+
+export function describeEvent(event: AuditEvent, names: AuditNames): string {
+  const command = commandOf(event);
+  if (command) return describeCommand(command, names);
+  const { action, detail } = event;
   // An older app may meet an action that it has no words for.
   return withDetail(SERVER_ACTIONS[action as ServerAction] ?? action, detail.summary);
 }

@@ -1,4 +1,4 @@
-// Every write that a phone can queue: its data, who may send it, and what it waits for.
+// Every write that a phone can queue: its data, and who may send it.
 import { z } from "zod";
 import type { Action } from "./access";
 import { CONTACT_METHODS, DELINQUENCY_TYPES } from "./delinquency";

@@ -1,11 +1,9 @@
-// Reading the audit trail: as events for people, and as the commands that made them.
+// Reading the audit trail, and who may see which of its events.
 import {
   auditEventSchema,
   can,
-  isCommandType,
   type Action,
   type AuditEvent,
-  type Command,
   type Place,
   type User,
 } from "@walkthrough/core";
@@ -47,6 +45,3 @@ export const walkTrail = (
     .from(auditEvents)
     .where(and(eq(auditEvents.walkId, walk.id), eq(auditEvents.facilityId, walk.facilityId)))
     .orderBy(auditEvents.seq);
-
-export const commandOf = ({ id, action, at, detail }: AuditEvent): Command | undefined =>
-  isCommandType(action) ? ({ id, type: action, at, data: detail } as Command) : undefined;

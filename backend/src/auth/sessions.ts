@@ -1,5 +1,6 @@
 // Opens, finds and ends sessions, and keeps each user's row in step with the provider.
 import { eq, sql } from "drizzle-orm";
+import { v5 as nameBasedId } from "uuid";
 import { DAY_MS, HOUR_MS } from "../platform/clock";
 import type { Platform } from "../platform/platform";
 import { users } from "../platform/tables";
@@ -14,6 +15,10 @@ const UNREFRESHED_LIFE_MS = 12 * HOUR_MS;
 export const expiryAfterUse = (now: Date, refreshable = true) =>
   new Date(now.getTime() + (refreshable ? IDLE_LIFE_MS : UNREFRESHED_LIFE_MS));
 
+/** Derived rather than drawn, so that a phone still knows its owner after a restore from backup. */
+const userIdOf = (issuer: string, subject: string) =>
+  nameBasedId(JSON.stringify([issuer, subject]), nameBasedId.URL);
+
 /** People are known by their provider and subject, never by an email address. */
 export async function saveUser(
   { db, config, clock }: Platform,
@@ -23,9 +28,11 @@ export async function saveUser(
   const { displayName, orgId, facilityIds } = access;
   const now = clock.now().toISOString();
   const facilitiesLastHeld = Object.fromEntries(facilityIds.map((id) => [id, now]));
+  const { issuer } = config.sso;
+  const id = userIdOf(issuer, ssoSubject);
   const [user] = await db
     .insert(users)
-    .values({ issuer: config.sso.issuer, ssoSubject, displayName, orgId, facilitiesLastHeld })
+    .values({ id, issuer, ssoSubject, displayName, orgId, facilitiesLastHeld })
     .onConflictDoUpdate({
       target: [users.issuer, users.ssoSubject],
       set: {

@@ -3,6 +3,7 @@ import { startSso, type Sso } from "@walkthrough/sandbox/sso/index";
 import { newPkce, passLoginPage } from "@walkthrough/sandbox/sso/sign-in";
 import { afterAll, afterEach, beforeAll, describe, expect, it } from "vitest";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../platform/clock";
+import { users } from "../platform/tables";
 import { createTestApp, TEST_PUBLIC_URL, type TestApp } from "../testing/test-app";
 import { Authenticator } from "./authenticator";
 import { Provider } from "./provider";
@@ -43,6 +44,12 @@ describe("signing in", () => {
       facilityIds: ["north"],
     });
     expect((await me(await tokenOf("walker"))).body.id).toBe(body.id);
+  });
+
+  it("gives a person the same id after a restore that has forgotten them", async () => {
+    const { id } = (await me(await tokenOf("collector"))).body;
+    for (const table of [sessions, users]) await t.platform.db.delete(table);
+    expect((await me(await tokenOf("collector"))).body.id).toBe(id);
   });
 
   it("always asks the provider for the form and for consent", async () => {

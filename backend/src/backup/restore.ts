@@ -1,14 +1,12 @@
 // Replaces the database with a backup's, in one transaction, and puts its files back.
-import { extname } from "node:path";
 import { sql } from "drizzle-orm";
 import type { MigrationMeta } from "drizzle-orm/migrator";
+import { contentTypeOf } from "../photos/image";
 import { rowsOf, type Db } from "../platform/database";
 import type { Files } from "../platform/files";
 import { SetupError } from "../platform/setup-error";
 import { MANIFEST, manifestSchema, readArchive, type Manifest, type Progress } from "./archive";
 import { dataTables, shippedMigrations, tableNamed } from "./catalogue";
-
-const CONTENT_TYPES: Record<string, string> = { ".jpg": "image/jpeg", ".pdf": "application/pdf" };
 
 export interface Backup extends Manifest {
   path: string;
@@ -77,11 +75,8 @@ async function load(tx: Db, files: Files, backup: Backup, progress: Progress) {
       );
       progress("rows", (done.rows += JSON.parse(rows).length), backup.rows);
     } else if (kind === "files") {
-      await files.put(
-        rest.join("/"),
-        bytes,
-        CONTENT_TYPES[extname(name)] ?? "application/octet-stream",
-      );
+      const key = rest.join("/");
+      await files.put(key, bytes, key.endsWith(".pdf") ? "application/pdf" : contentTypeOf(key));
       progress("files", ++done.files, backup.files);
     }
   }

@@ -1,12 +1,11 @@
 // Who is signed in, and the facilities that they may work at.
-import { facilitySchema, page, userSchema, type Facility, type User } from "@walkthrough/core";
+import { facilitySchema, page, userSchema, type User } from "@walkthrough/core";
 import { z } from "zod";
 import type { Db } from "../platform/database";
 import type { Site } from "../platform/facilities";
 import type { Platform } from "../platform/platform";
 import type { Api } from "../platform/server";
-
-type Settings = Pick<Facility, "vacantLock" | "overlockAfterDays" | "reportSettings">;
+import type { Settings } from "../settings/settings";
 
 /** What other domains know about a facility. */
 export interface FacilityFacts {

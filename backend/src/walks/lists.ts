@@ -1,6 +1,7 @@
 // A facility's walks, the people who walked them, and one person's unfinished ones.
 import {
   addDays,
+  commandOf,
   day,
   instant,
   isWalkCommand,
@@ -11,7 +12,7 @@ import {
 } from "@walkthrough/core";
 import { and, desc, eq, exists, isNotNull, sql } from "drizzle-orm";
 import { z } from "zod";
-import { commandOf, walkTrail } from "../audit/trail";
+import { walkTrail } from "../audit/trail";
 import type { Db } from "../platform/database";
 import type { Site } from "../platform/facilities";
 import { pageFields, pageOf } from "../platform/paging";

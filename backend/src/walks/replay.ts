@@ -1,13 +1,13 @@
 // Rebuilds a walk from its audit events, with the same fold that the phone uses.
 import {
   applyToWalk,
+  commandOf,
   isWalkCommand,
   startWalk,
   type AuditEvent,
   type Template,
   type Walk,
 } from "@walkthrough/core";
-import { commandOf } from "../audit/trail";
 import type { WalkRow } from "./tables";
 
 /** Given only some units' events, the walk is right about those units, and has no doors. */

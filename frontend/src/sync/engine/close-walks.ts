@@ -1,6 +1,6 @@
 // Once a finished walk is confirmed, the server's account of it is the last word. The phone takes
 // a copy at once, and a day later lets go of its own commands, which every cold start has to read.
-import { isCommandType, type Command, type Walk, type WalkDetail } from "@walkthrough/core";
+import { commandOf, type Walk, type WalkDetail } from "@walkthrough/core";
 import { forgetWalk } from "../actions/forget-walk";
 import { DAY_MS, isOlderThan } from "../device";
 import { isRejected } from "../store/queue";
@@ -13,9 +13,7 @@ import { archiveWalk } from "./online";
 import { isConfirmed, mayRead } from "./prune";
 
 const walkersCommands = ({ audit, walkerId }: WalkDetail) =>
-  audit
-    .filter(({ action, actorId }) => isCommandType(action) && actorId === walkerId)
-    .map(({ id, action, at, detail }) => ({ id, type: action, at, data: detail }) as Command);
+  audit.filter(({ actorId }) => actorId === walkerId).flatMap((event) => commandOf(event) ?? []);
 
 async function close(store: Store, link: Link, { id, facilityId, finish }: Walk): Promise<void> {
   const entries = store.queue.withKey(id);

@@ -30,13 +30,14 @@ export async function refreshSite(
   const feed = site.slots.get("feed");
   const since = feed && !isOlderThan(clock, feed.copiedAt, COPY_LIFE_MS) ? feed.cursor : null;
   const usesTemplates = can(store.user, facility, "reviewWalks");
+  const heldTemplates = site.templates.byId;
 
   // Verdicts are read before units, so that an overlock is never accepted beside a unit list from
   // before it. The status too: the list is then at least as new as the age that is shown for it.
   const [changes, fmsStatus, templates] = await Promise.all([
     fetchChanges(link, id, since),
     link.call((api) => api.fmsStatus(id)),
-    withTemplates && usesTemplates ? link.call((api) => api.templates(id)) : [],
+    withTemplates && usesTemplates ? link.call((api) => api.templates(id)) : null,
   ]);
   const units = await link.call((api) => api.units(id, site.slots.get("units")?.etag ?? null));
 
@@ -45,7 +46,7 @@ export async function refreshSite(
   const hasNews = changes.reset || changes.items.length > 0;
   await store.commit(() => [
     ...site.takeChanges(changes),
-    site.takeTemplates(templates),
+    ...(templates ? [site.replaceTemplates(templates, heldTemplates)] : []),
     site.slots.set({
       fmsStatus,
       ...(hasNews && { feed: { cursor: changes.nextCursor, copiedAt } }),

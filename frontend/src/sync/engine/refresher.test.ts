@@ -6,6 +6,7 @@ import { FULL_DISK, MINUTE, onSite, SECOND } from "../testing/on-site";
 import { facilityOf } from "../views/facilities";
 import { tasksOf } from "../views/tasks";
 import { unitsOf } from "../views/units";
+import { saveTemplate } from "./online";
 import { unitsStatusOf } from "./status";
 
 type Site = Awaited<ReturnType<typeof onSite>>;
@@ -159,6 +160,26 @@ describe("refreshing", () => {
         loaded: true,
       })),
     );
+  });
+
+  it("goes back with a restored server to older templates, but not over a save just made", async () => {
+    const { phone, server, holdReply } = await onSite();
+    const { store, link } = phone.engine;
+    const held = () => store.site("north")!.templates.byId;
+    const [opening, backedUp] = [held().get("north-opening")!, [...server.templates]];
+
+    const release = holdReply("templates");
+    const refresh = phone.engine.syncNow();
+    await idle();
+    await saveTemplate(store, link, { ...opening, baseVersion: 1, name: "Changed" });
+    await saveTemplate(store, link, { ...opening, id: "new" });
+    await release();
+    await refresh;
+    expect([held().get(opening.id)?.version, held().has("new")]).toEqual([2, true]);
+
+    server.templates.splice(0, Infinity, ...backedUp);
+    await phone.engine.syncNow();
+    expect([held().get(opening.id)?.version, held().has("new")]).toEqual([1, false]);
   });
 
   it("deletes what the user may no longer see, and keeps what they have yet to send", async () => {

@@ -68,6 +68,12 @@ export class Site {
     return this.templates.edit(newer.map((template) => [template.id, template]));
   }
 
+  /** The server's whole list, which a restore can take back. What was saved since `before` stands. */
+  replaceTemplates(templates: readonly Template[], before: ReadonlyMap<string, Template>): Write {
+    const savedSince = this.templates.all().filter((one) => one !== before.get(one.id));
+    return this.templates.replace([...templates, ...savedSince].map((one) => [one.id, one]));
+  }
+
   readArchived(walkId: string): Promise<WalkDetail | undefined> {
     return readDocument(this.db, `detail/${this.id}`, walkId);
   }
