@@ -15,6 +15,10 @@ it("reads any amount exactly, as text or as a JSON number", () => {
   );
 });
 
+it("reads the dust of a vendor's floating point as nothing owed", () => {
+  expect(cents.parse(0.1 + 0.2 - 0.3)).toBe(0);
+});
+
 it.each(["", "1E3", "1,234.50", "$5", "NaN", "99999999", null])(
   "won't guess at %j as money",
   (value) => {

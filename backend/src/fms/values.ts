@@ -30,7 +30,7 @@ export const integer = numeral.pipe(z.string().regex(/^-?\d{1,9}$/)).transform(N
  * that were sent, so no arithmetic is ever done on a float.
  */
 export const cents = numeral
-  .pipe(z.string().regex(/^-?\d{1,7}(\.\d{1,28})?$/))
+  .pipe(z.string().regex(/^-?\d{1,7}(\.\d{1,28})?(e-\d{1,2})?$/i))
   .transform((amount) => Number(Big(amount).times(100).toFixed(0, Big.roundHalfUp)) || 0);
 
 /** A calendar day. Any time and offset are the vendor's, and year 1900 or earlier means unset. */

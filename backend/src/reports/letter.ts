@@ -1,8 +1,8 @@
 // The email that carries a report: page one in a few lines, as text and as HTML for a phone.
 import { formatCount } from "@walkthrough/core";
-import escapeHtml from "escape-html";
-import { dotted, present } from "./lists";
-import type { Entry, Outline } from "./outline/types";
+import { dotted, present, sumOf } from "./lists";
+import { tag, type Child } from "./markup";
+import type { Headline, Outline } from "./outline/types";
 import { INK, MUTED, PANEL, RULE, TONES } from "./palette";
 import type { Letter } from "./tables";
 
@@ -12,18 +12,18 @@ const oneLine = (text: string) => text.replace(/[\s\p{Cc}]+/gu, " ").trim();
 
 function contentOf(outline: Outline, attachesPdf: boolean) {
   const { facts, coverage, results, sinceLast, revision } = outline;
-  const list = (title: string, entries: Entry[]) => ({
+  const list = (title: string, entries: Headline[]) => ({
     title,
     entries: entries.slice(0, MOST_LINES),
     more:
       entries.length > MOST_LINES &&
-      `and ${formatCount(entries.length - MOST_LINES)} more in the report`,
+      `and ${formatCount(sumOf(entries.slice(MOST_LINES), ({ count }) => count))} more in the report`,
   });
   return {
     occasion: dotted(outline.template, outline.dates.long, revision > 1 && `Revision ${revision}`),
     lists: [
-      list("Findings at doors", outline.findings),
-      list("Failed items", outline.failures),
+      list("Findings at doors", outline.headlines.findings),
+      list("Failed items", outline.headlines.failures),
     ].filter(({ entries }) => entries.length),
     facts: present([
       coverage.doors && { label: "Doors checked", value: coverage.label },
@@ -42,11 +42,14 @@ function contentOf(outline: Outline, attachesPdf: boolean) {
 }
 type Content = ReturnType<typeof contentOf>;
 
-const marksOf = ({ marks }: Entry) => marks.map(({ label }) => label).join(", ");
+const marksOf = ({ marks }: Headline) => marks.map(({ label }) => label).join(", ");
 
 function asText({ facility, verdict }: Outline, content: Content): string {
-  const lineOf = (entry: Entry) =>
-    `- ${entry.tag.label}: ${dotted(entry.door, entry.title)}${entry.marks.length ? ` (${marksOf(entry)})` : ""}`;
+  const lineOf = (entry: Headline) =>
+    [
+      `- ${entry.tag.label}: ${dotted(entry.door, entry.title)}${entry.marks.length ? ` (${marksOf(entry)})` : ""}`,
+      ...entry.remarks,
+    ].join(". ");
   return [
     [`${facility}: ${verdict.label}`, content.occasion],
     ...content.lists.map(({ title, entries, more }) =>
@@ -59,18 +62,6 @@ function asText({ facility, verdict }: Outline, content: Content): string {
     .filter((lines) => lines.length)
     .map((lines) => lines.map(oneLine).join("\n"))
     .join("\n\n");
-}
-
-/** Markup that `tag` made. Any other string that is given to it is escaped. */
-type Markup = { html: string };
-type Child = Markup | string | false | undefined;
-
-/** Mail clients drop style sheets, so every element carries its own style. */
-function tag(name: string, style: string, ...children: Child[]): Markup {
-  const inner = present(children).map((child) =>
-    typeof child === "string" ? escapeHtml(child) : child.html,
-  );
-  return { html: `<${name} style="${style}">${inner.join("")}</${name}>` };
 }
 
 const CELL = `padding:9px 0;border-top:1px solid ${RULE};vertical-align:top;`;
@@ -90,14 +81,16 @@ const table = (firstColumn: number, rows: [Child, ...Child[]][]) =>
     ),
   );
 
-function entryRow(entry: Entry): [Child, ...Child[]] {
+function entryRow(entry: Headline): [Child, ...Child[]] {
   const { text, tint } = TONES[entry.tag.tone];
   const capsule = `color:${text};background:${tint};padding:2px 9px;border-radius:11px;font-size:13px`;
   return [
     tag("b", capsule, entry.tag.label),
-    entry.door && tag("b", "", `${entry.door} `),
+    entry.door && tag("b", "", entry.door),
+    entry.door && " · ",
     entry.title,
-    entry.marks.length > 0 && tag("div", FINE, marksOf(entry)),
+    entry.marks.length > 0 && tag("span", FINE, ` (${marksOf(entry)})`),
+    ...entry.remarks.map((remark) => tag("div", FINE, remark)),
   ];
 }
 

@@ -7,6 +7,9 @@ export const present = <Value>(values: (Value | false | 0 | "" | null | undefine
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   present(parts).join(" · ");
 
+export const sumOf = <Item>(items: readonly Item[], valueOf: (item: Item) => number) =>
+  items.reduce((sum, item) => sum + valueOf(item), 0);
+
 /** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
   const groups = new Map<Key, Item[]>();

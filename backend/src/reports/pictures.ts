@@ -2,7 +2,7 @@
 import { LIMITS, plural, type Photo } from "@walkthrough/core";
 import pMap from "p-map";
 import sharp from "sharp";
-import type { Picture } from "./outline/types";
+import type { Jpegs, Picture } from "./outline/types";
 
 export type ReadFile = (key: string) => Promise<Buffer | null>;
 
@@ -22,41 +22,65 @@ const BYTES_PER_PIXEL = 0.16;
 const sideFor = (bytes: number) =>
   Math.min(FULL_SIDE, Math.floor(Math.sqrt(bytes / BYTES_PER_PIXEL / 0.75)));
 
-async function shrink(original: Buffer, side: number, allowance: number): Promise<Picture> {
-  const { data, info } = await sharp(original, {
-    autoOrient: true,
-    limitInputPixels: LIMITS.photoPixels,
-    failOn: "error",
-  })
+const CORRUPT = "is corrupt and could not be read";
+/** This many originals wait in memory, to be shrunk while the pages are being drawn. */
+const LAST_BATCH = 24;
+
+const open = (original: Buffer) =>
+  sharp(original, { autoOrient: true, limitInputPixels: LIMITS.photoPixels, failOn: "error" });
+
+async function shrink(original: Buffer, side: number, allowance: number): Promise<Buffer> {
+  const jpeg = await open(original)
     .resize(side, side, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg({ quality: QUALITY })
-    .toBuffer({ resolveWithObject: true });
-  if (data.length <= allowance) return { jpeg: data, width: info.width, height: info.height };
-  return shrink(original, Math.floor(side * 0.95 * Math.sqrt(allowance / data.length)), allowance);
+    .toBuffer();
+  if (jpeg.length <= allowance) return jpeg;
+  return shrink(original, Math.floor(side * 0.95 * Math.sqrt(allowance / jpeg.length)), allowance);
 }
 
-/** A photo that is gone or corrupt gets a reason. Storage that is down throws, to be tried again. */
+const inFours = <Item, Result>(items: Item[], work: (item: Item) => Promise<Result>) =>
+  pMap(items, work, { concurrency: 4 });
+
+/**
+ * Resolves once every photo's shape is known, or why it can't be shown. Storage that is down throws.
+ * `shrunk` follows, and has `pictures` again, for a photo may prove corrupt past its header.
+ */
 export async function preparePictures(photos: Photo[], read: ReadFile) {
   const stored = photos.filter(({ state }) => state === "stored");
-  const allowance = Math.min(
-    ONE_PHOTO_BYTES,
-    ALL_PHOTOS_BYTES / Math.min(stored.length, MOST_PHOTOS),
-  );
+  const shown = stored.slice(0, MOST_PHOTOS);
+  const allowance = Math.min(ONE_PHOTO_BYTES, ALL_PHOTOS_BYTES / shown.length);
   const side = sideFor(allowance);
-
-  const pictureOf = async ({ remoteKey }: Photo, index: number) => {
-    if (index >= MOST_PHOTOS) return "was left out for size, and is in the app";
-    const original = remoteKey ? await read(remoteKey) : null;
-    if (!original) return "is missing from storage";
-    return shrink(original, side, allowance).catch(() => "is corrupt and could not be read");
-  };
-  const pictures = await pMap(
-    stored,
-    async (photo, index) => [photo.id, await pictureOf(photo, index)] as const,
-    { concurrency: 4 },
+  const pictures = new Map<string, Picture | string>(
+    stored.map(({ id }) => [id, "was left out for size, and is in the app"]),
   );
+  const jpegs: Jpegs = new Map();
+
+  /** Reads the photo's header, and gives the work that is left. */
+  async function begin({ id, remoteKey }: Photo) {
+    const original = remoteKey ? await read(remoteKey) : null;
+    const header =
+      original?.length &&
+      (await open(original)
+        .metadata()
+        .catch(() => null));
+    const fault = original ? CORRUPT : "is missing from storage";
+    pictures.set(id, header ? { id, ...header.autoOrient } : fault);
+    return async () => {
+      if (!original || !header) return;
+      await shrink(original, side, allowance).then(
+        (jpeg) => jpegs.set(id, jpeg),
+        () => pictures.set(id, CORRUPT),
+      );
+    };
+  }
+  await inFours(shown.slice(0, -LAST_BATCH), async (photo) => (await begin(photo))());
+  const waiting = await inFours(shown.slice(-LAST_BATCH), begin);
 
   const reduction = `The ${plural(stored.length, "photo")} were reduced to ${side} pixels or fewer to fit in an email. The originals are in the app.`;
-  return { pictures: new Map(pictures), reduction: side < FULL_SIDE ? reduction : null };
+  return {
+    pictures: new Map(pictures),
+    reduction: side < FULL_SIDE ? reduction : null,
+    shrunk: inFours(waiting, (finish) => finish()).then(() => ({ jpegs, pictures })),
+  };
 }

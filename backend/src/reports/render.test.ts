@@ -57,12 +57,23 @@ describe("the PDF", () => {
     );
   });
 
-  it("keeps page one to one page, and lists every finding and unchecked door later", async () => {
+  it("keeps page one to one page with every kind of finding on it, and lists every finding and unchecked door later", async () => {
     const open = { expected: "tenant_lock", seen: "no_lock" } as const;
     const faults = Object.fromEntries(Array.from({ length: 80 }, (_, index) => [index, open]));
-    const walk = sampleWalk({ doors: 1200, unchecked: 560, faults });
+    const tampered = { expected: "tenant_lock", seen: "tampered" } as const;
+    const fails = Object.fromEntries(Array.from({ length: 30 }, (_, index) => [index, "Broken"]));
+    const walk = sampleWalk({
+      doors: 1200,
+      unchecked: 560,
+      faults: { ...faults, 600: tampered },
+      fails,
+    });
     walk.findings[0]!.recheck = true;
-    const { pages, text, strays } = await report({ ...walk, cameraDenied: true });
+    const { pages, text, strays, letter } = await report({ ...walk, cameraDenied: true });
+    for (const words of ["79 doors", "Secure the door", "D701", "Possible break-in"]) {
+      expect(pages[0]).toContain(words);
+      expect(letter.text).toContain(words);
+    }
     for (const words of [
       "640 of 1,200",
       "roof work",
@@ -92,6 +103,7 @@ describe("the PDF", () => {
     "Замок сломан",
     "门锁坏了",
     "🔒",
+    "👍🏽",
     "E z n c a o",
     "(a) \\ <b>",
   ])("prints %s", async (words) => {
@@ -159,6 +171,13 @@ describe("the PDF", () => {
       expect(pages[0]).toContain(words);
       expect(letter.text).toContain(words);
     }
+    expect(await images()).toHaveLength(1);
+  });
+
+  it("names a photo that is empty, or corrupt only past its header", async () => {
+    const photos = [Buffer.alloc(0), door.subarray(0, door.length / 2), door];
+    const { pages, images } = await report(sampleWalk({ photos: 3 }), (n) => photos[n]!);
+    expect(pages[0]).toMatch(/Photo 1 is corrupt.*Photo 2 is corrupt/s);
     expect(await images()).toHaveLength(1);
   });
 

@@ -1,7 +1,7 @@
 // Files each note and photo under the one item, door or correction that it belongs to.
 import type { Note, Photo } from "@walkthrough/core";
 import { dotted, groupBy } from "../lists";
-import { type Source } from "./source";
+import type { Source } from "./source";
 import type { Entry, Figure, Picture } from "./types";
 
 /** By photo id: the picture, or why a stored photo could not be used. */

@@ -12,9 +12,9 @@ import {
   type Severity,
   type Verdict,
 } from "@walkthrough/core";
+import { dotted, present } from "../lists";
 import { topicOf, type Evidence } from "./evidence";
 import { RESULT_TAGS } from "./records";
-import { dotted, present } from "../lists";
 import { entry, type Source } from "./source";
 import type { Entry, Tag } from "./types";
 
@@ -27,7 +27,8 @@ export const NO_CAMERA = "The camera was not allowed, so no photo could be taken
 
 const NEW: Tag = { label: "New", tone: "warning" };
 const AGAIN: Tag = { label: "Seen last time", tone: "quiet" };
-const RESOLVED: Tag = { label: "Resolved", tone: "good" };
+const HAS_TASK: Tag = { label: "Task made", tone: "info" };
+export const RESOLVED: Tag = { label: "Resolved", tone: "good" };
 
 interface Sighting extends Verdict {
   /** The same for the same fault on another day. */
@@ -93,6 +94,7 @@ export function findingEntries(source: Source, previous: Source | null, evidence
     const record = records.get(checkId);
     return entry(SEVERITY_TAGS[severity], FINDING_TITLES[kind], {
       door: number,
+      kind,
       details: [seen, ...(record ? resolutionOf(record, source) : [])],
       marks: present<Tag>([
         record?.recheck && { label: RECHECK_LABEL, tone: "info" },
@@ -120,7 +122,10 @@ export function failureEntries(source: Source, previous: Source | null, evidence
         dotted(`Item ${rows.indexOf(row) + 1}`, row.section, time && when(time)),
         unpictured && NO_CAMERA,
       ]),
-      marks: present([markOf(row.id)]),
+      marks: present([
+        walk.tasks.some(({ itemId }) => itemId === row.id) && HAS_TASK,
+        markOf(row.id),
+      ]),
     });
   });
 }

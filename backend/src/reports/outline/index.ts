@@ -10,6 +10,7 @@ import {
   SEVERITIES,
   type Tally,
 } from "@walkthrough/core";
+import { groupBy, present } from "../lists";
 import { evidenceOf, type Evidence, type Pictures } from "./evidence";
 import {
   changeSummary,
@@ -19,6 +20,7 @@ import {
   resolvedEntries,
   SEVERITY_TAGS,
 } from "./faults";
+import { findingHeadlines, headlineOf } from "./headlines";
 import {
   buildingRows,
   checklistLines,
@@ -27,7 +29,6 @@ import {
   remarkEntries,
   RESULT_TAGS,
 } from "./records";
-import { groupBy, present } from "../lists";
 import { sourceOf, type FinishedWalk } from "./source";
 import { trailOf } from "./trail";
 import type { Outline, Tag } from "./types";
@@ -111,6 +112,11 @@ export function outlineOf(
     results: RESULTS.map((result) => ({ ...RESULT_TAGS[result], count: tally[result] })),
     severities: SEVERITIES.map((each) => ({ ...SEVERITY_TAGS[each], count: tally.findings[each] })),
     coverage,
+    headlines: {
+      findings: findingHeadlines(findings),
+      failures: failures.map(headlineOf),
+      resolved: resolved.map(headlineOf),
+    },
     findings,
     failures,
     sinceLast: previous && {

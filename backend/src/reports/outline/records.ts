@@ -7,8 +7,8 @@ import {
   type FmsResult,
   type Result,
 } from "@walkthrough/core";
-import { topicOf, type Evidence } from "./evidence";
 import { dotted, groupBy, present } from "../lists";
+import { topicOf, type Evidence } from "./evidence";
 import { entry, type Source } from "./source";
 import type { BuildingRow, ChecklistLine, Entry, Tag } from "./types";
 

@@ -7,7 +7,7 @@ import {
   type AuditNames,
 } from "@walkthrough/core";
 import { groupBy } from "../lists";
-import { type Source } from "./source";
+import type { Source } from "./source";
 import type { Outline } from "./types";
 
 /** Actions that are on neither list stay out, since their text may concern a tenant. */

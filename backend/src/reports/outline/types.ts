@@ -1,4 +1,5 @@
 // What a report says, already in words and in order. The PDF and the email only lay it out.
+import type { FindingKind } from "@walkthrough/core";
 
 export type Tone = "good" | "bad" | "warning" | "info" | "quiet";
 
@@ -7,11 +8,15 @@ export interface Tag {
   tone: Tone;
 }
 
+/** A photo's shape, which is all that the layout needs. */
 export interface Picture {
-  jpeg: Uint8Array;
+  id: string;
   width: number;
   height: number;
 }
+
+/** The photos as they are printed, by id. */
+export type Jpegs = Map<string, Uint8Array>;
 
 export interface Figure {
   caption: string;
@@ -24,11 +29,18 @@ export interface Entry {
   tag: Tag;
   /** The number of the door that it is about. */
   door?: string;
+  kind?: FindingKind;
   title: string;
   details: string[];
   marks: Tag[];
   notes: { text: string; byline: string }[];
   figures: Figure[];
+}
+
+/** A line on page one and in the email, which stands for `count` entries. */
+export interface Headline extends Pick<Entry, "tag" | "door" | "title" | "marks"> {
+  count: number;
+  remarks: string[];
 }
 
 export interface Share extends Tag {
@@ -68,6 +80,7 @@ export interface Outline {
   results: Share[];
   severities: Share[];
   coverage: { checked: number; doors: number; label: string; reason: string | null };
+  headlines: Record<"findings" | "failures" | "resolved", Headline[]>;
   findings: Entry[];
   failures: Entry[];
   /** Null for the first walk of a template. */

@@ -1,6 +1,7 @@
 // Page one's three figures: checklist results, door coverage and findings by severity.
 // Each has its numbers in words too, so it reads the same from a black-and-white printer.
 import { formatCount, plural } from "@walkthrough/core";
+import { sumOf } from "../lists";
 import type { Outline, Share } from "../outline/types";
 import { PANEL, RULE, TONES } from "../palette";
 import { label, panel } from "./marks";
@@ -13,7 +14,7 @@ const OUTER = (WIDTH - 2 * GUTTER) / 3;
 const INNER = OUTER - 24;
 const HEIGHT = 54;
 
-const totalOf = (shares: Share[]) => shares.reduce((sum, { count }) => sum + count, 0);
+const totalOf = (shares: Share[]) => sumOf(shares, ({ count }) => count);
 
 function ring(doc: Doc, shares: Share[]): Block {
   const radius = HEIGHT / 2 - 4;
@@ -33,7 +34,7 @@ function ring(doc: Doc, shares: Share[]): Block {
           (part) => `A ${radius} ${radius} 0 0 1 ${at(from + part)}`,
         );
         doc
-          .path(`M ${at(from)} ${arcs.join(" ")}`)
+          .path(`M ${at(from)} ${arcs.join(" ")}${count === total ? " Z" : ""}`)
           .lineWidth(8)
           .stroke(TONES[tone].solid);
         from += count;

@@ -2,7 +2,7 @@
 import { buffer } from "node:stream/consumers";
 import { formatCount } from "@walkthrough/core";
 import PDFDocument from "pdfkit";
-import type { Entry, Outline } from "../outline/types";
+import type { Entry, Jpegs, Outline } from "../outline/types";
 import { INK } from "../palette";
 import { drawEntry } from "./entries";
 import { drawAll, gap, hairline, Sheet, together } from "./sheet";
@@ -88,7 +88,7 @@ function drawMargins(doc: Doc, { facility, template, dates, revision, zone, walk
   }
 }
 
-export function drawReport(outline: Outline): Promise<Buffer> {
+export async function drawReport(outline: Outline, jpegs: Promise<Jpegs>): Promise<Buffer> {
   const doc = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margin: 0,
@@ -108,6 +108,7 @@ export function drawReport(outline: Outline): Promise<Buffer> {
   drawSummary(sheet, outline);
   drawSections(sheet, outline);
   drawMargins(doc, outline);
+  sheet.pastePhotos(await jpegs);
   doc.end();
   return buffer(doc);
 }

@@ -1,4 +1,5 @@
 // An entry in full: its title, its notes, and its photos with their captions.
+import { sumOf } from "../lists";
 import type { Entry, Figure } from "../outline/types";
 import { PANEL, RULE, TONES } from "../palette";
 import { markCells, tagCell } from "./marks";
@@ -8,6 +9,7 @@ import { excerpt, paragraph, type Block, type Doc } from "./type";
 
 const TEXT_WIDTH = WIDTH - INDENT;
 const GUTTER = 8;
+const CAPTION = { ...TYPE.small, size: 7, leading: 9.5 };
 
 function note(doc: Doc, { text, byline }: Entry["notes"][number]): Block[] {
   const width = TEXT_WIDTH - 10;
@@ -25,15 +27,13 @@ function note(doc: Doc, { text, byline }: Entry["notes"][number]): Block[] {
   return [gap(5), ...quoted];
 }
 
-/** A photo is shown whole, never cropped, and is no taller than an upright one from a phone. */
-function frame(doc: Doc, content: Figure["content"], width: number): Block {
-  if (typeof content !== "string") {
-    const height = width * Math.min(content.height / content.width, 4 / 3);
-    const { buffer, byteOffset, byteLength } = content.jpeg;
-    const jpeg = Buffer.from(buffer, byteOffset, byteLength);
-    return { height, draw: (x, y) => void doc.image(jpeg, x, y, { fit: [width, height] }) };
-  }
-  const height = width * 0.75;
+/** Width over height. A photo beyond these bounds is shown whole inside them, never cropped. */
+const aspectOf = ({ content }: Figure) =>
+  typeof content === "string" ? 4 / 3 : Math.min(2, Math.max(0.75, content.width / content.height));
+
+function frame(sheet: Sheet, { content }: Figure, width: number, height: number): Block {
+  if (typeof content !== "string") return sheet.frame(content.id, width, height);
+  const { doc } = sheet;
   const style = { ...TYPE.small, color: TONES.warning.text, align: "center" as const };
   const why = paragraph(doc, content, style, width - 16);
   return {
@@ -46,21 +46,29 @@ function frame(doc: Doc, content: Figure["content"], width: number): Block {
   };
 }
 
-function gallery(doc: Doc, figures: Figure[], columns: number): Block[] {
-  const width = (TEXT_WIDTH - GUTTER * (columns - 1)) / columns;
-  const caption = { ...TYPE.small, size: 7, leading: 9.5 };
-  return Array.from({ length: Math.ceil(figures.length / columns) }, (_, row) =>
-    together(
-      figures.slice(row * columns, (row + 1) * columns).map((figure, column) => ({
-        x: column * (width + GUTTER),
+/** The photos of a row share one height, so upright and wide ones sit together without gaps. */
+function galleryRow(sheet: Sheet, figures: Figure[], columnWidth: number): Block {
+  const height = (columnWidth * figures.length) / sumOf(figures, aspectOf);
+  return together(
+    figures.map((figure, index) => {
+      const width = height * aspectOf(figure);
+      return {
+        x: height * sumOf(figures.slice(0, index), aspectOf) + index * GUTTER,
         blocks: [
           gap(7),
-          frame(doc, figure.content, width),
+          frame(sheet, figure, width, height),
           gap(3),
-          ...excerpt(doc, figure.caption, caption, width, 2),
+          ...excerpt(sheet.doc, figure.caption, CAPTION, width, 2),
         ],
-      })),
-    ),
+      };
+    }),
+  );
+}
+
+function gallery(sheet: Sheet, figures: Figure[], columns: number): Block[] {
+  const width = (TEXT_WIDTH - GUTTER * (columns - 1)) / columns;
+  return Array.from({ length: Math.ceil(figures.length / columns) }, (_, row) =>
+    galleryRow(sheet, figures.slice(row * columns, (row + 1) * columns), width),
   );
 }
 
@@ -72,7 +80,7 @@ export function drawEntry(sheet: Sheet, entry: Entry, photoColumns: number) {
     ...paragraph(doc, title, TYPE.strong, edge - INDENT),
     ...entry.details.flatMap((detail) => paragraph(doc, detail, TYPE.small, TEXT_WIDTH)),
     ...entry.notes.flatMap((each) => note(doc, each)),
-    ...gallery(doc, entry.figures, photoColumns),
+    ...gallery(sheet, entry.figures, photoColumns),
   ];
   sheet.row([tagCell(doc, entry.tag), { x: INDENT, blocks }, ...cells]);
   sheet.rule(7);

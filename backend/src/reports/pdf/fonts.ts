@@ -7,13 +7,20 @@ import { openFont } from "./shaping";
 
 const require = createRequire(import.meta.url);
 
-function lazyFont(path: string) {
+function lazyFont(path: string, featuresOff: string[] = []) {
   let font: Font | undefined;
-  return () => (font ??= openFont(readFileSync(require.resolve(`@expo-google-fonts/${path}.ttf`))));
+  return () =>
+    (font ??= openFont(
+      readFileSync(require.resolve(`@expo-google-fonts/${path}.ttf`)),
+      featuresOff,
+    ));
 }
 
-const regular = lazyFont("noto-sans/400Regular/NotoSans_400Regular");
-const semibold = lazyFont("noto-sans/600SemiBold/NotoSans_600SemiBold");
+/** With this feature, Noto Sans builds letters such as ị from parts, which can't be searched for. */
+const COMPOSING = ["ccmp"];
+
+const regular = lazyFont("noto-sans/400Regular/NotoSans_400Regular", COMPOSING);
+const semibold = lazyFont("noto-sans/600SemiBold/NotoSans_600SemiBold", COMPOSING);
 const FALLBACKS = [
   lazyFont("noto-emoji/400Regular/NotoEmoji_400Regular"),
   lazyFont("noto-sans-sc/400Regular/NotoSansSC_400Regular"),

@@ -5,17 +5,14 @@ import * as hb from "harfbuzzjs";
 
 const buffer = new hb.Buffer();
 
-/** With this feature, Noto Sans builds letters such as ị from parts, which can't be searched for. */
-const WHOLE_LETTERS = [new hb.Feature("ccmp", 0)];
-
 /** As much of fontkit's `GlyphRun` as pdfkit reads. pdfkit scales the positions in place. */
-function shape(shaper: hb.Font, text: string) {
+function shape(shaper: hb.Font, features: hb.Feature[], text: string) {
   const characters = Array.from(text, (character) => character.codePointAt(0) ?? 0);
   buffer.clearContents();
   buffer.setClusterLevel(hb.ClusterLevel.MONOTONE_CHARACTERS);
   buffer.addCodePoints(characters);
   buffer.guessSegmentProperties();
-  hb.shape(shaper, buffer, WHOLE_LETTERS);
+  hb.shape(shaper, buffer, features);
 
   const positions = buffer.getGlyphPositions();
   return {
@@ -32,7 +29,10 @@ function shape(shaper: hb.Font, text: string) {
   };
 }
 
-export function openFont(file: Buffer): Font {
+export function openFont(file: Buffer, featuresOff: string[]): Font {
+  const features = featuresOff.map((tag) => new hb.Feature(tag, 0));
   const shaper = new hb.Font(new hb.Face(new hb.Blob(file)));
-  return Object.assign(create(file) as Font, { layout: (text: string) => shape(shaper, text) });
+  return Object.assign(create(file) as Font, {
+    layout: (text: string) => shape(shaper, features, text),
+  });
 }

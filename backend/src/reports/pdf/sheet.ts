@@ -1,4 +1,6 @@
 // The flow of a document: rows of cells that go down the page and carry on over the next.
+import { sumOf } from "../lists";
+import type { Jpegs } from "../outline/types";
 import { RULE } from "../palette";
 import { PAGE, WIDTH } from "./styles";
 import type { Block, Doc } from "./type";
@@ -9,12 +11,16 @@ export interface Cell {
   blocks: Block[];
 }
 
-export const heightOf = (blocks: Block[]) => blocks.reduce((sum, { height }) => sum + height, 0);
+export const heightOf = (blocks: Block[]) => sumOf(blocks, ({ height }) => height);
 
 export const gap = (height: number): Block => ({ height, draw: () => undefined });
 
 export function drawAll(blocks: Block[], x: number, top: number) {
-  blocks.reduce((y, block) => (block.draw(x, y), y + block.height), top);
+  let y = top;
+  for (const block of blocks) {
+    block.draw(x, y);
+    y += block.height;
+  }
 }
 
 /** Several cells as one block, which stays on one page. */
@@ -32,6 +38,7 @@ export class Sheet {
   repeated: Block | null = null;
   /** Headings wait here for the row below them, so that none ends a page. */
   private waiting: Block[] = [];
+  private frames: { id: string; page: number; x: number; y: number; fit: [number, number] }[] = [];
 
   constructor(readonly doc: Doc) {}
 
@@ -70,6 +77,23 @@ export class Sheet {
   rule(spacing: number) {
     hairline(this.doc).draw(PAGE.left, this.y + spacing);
     this.y += 2 * spacing;
+  }
+
+  /** Keeps a place for a photo that is still being shrunk. */
+  frame(id: string, width: number, height: number): Block {
+    const draw = (x: number, y: number) => {
+      const page = this.doc.bufferedPageRange().count - 1;
+      this.frames.push({ id, page, x, y, fit: [width, height] });
+    };
+    return { height, draw };
+  }
+
+  pastePhotos(jpegs: Jpegs) {
+    for (const { id, page, x, y, fit } of this.frames) {
+      const jpeg = jpegs.get(id);
+      this.doc.switchToPage(page);
+      if (jpeg) this.doc.image(Buffer.from(jpeg), x, y, { fit });
+    }
   }
 
   private put(block: Block) {

@@ -1,58 +1,18 @@
-// Page one: who, where and when, then what is wrong. It never runs over: a list that is too long
+// Page one: the masthead, then what is wrong. It never runs over: a list that is too long
 // says how many more there are, and the following pages have every entry in full.
 import { formatCount } from "@walkthrough/core";
-import type { Entry, Outline } from "../outline/types";
-import { INK, TONES } from "../palette";
-import { charts } from "./charts";
-import { label, markCells, panel, tagCell } from "./marks";
+import { present, sumOf } from "../lists";
+import type { Headline, Outline } from "../outline/types";
+import { INK } from "../palette";
+import { markCells, tagCell } from "./marks";
+import { masthead } from "./masthead";
 import { gap, hairline, heightOf, together, type Sheet } from "./sheet";
 import { INDENT, TYPE, WIDTH } from "./styles";
-import { excerpt, paragraph, type Block, type Doc } from "./type";
+import { excerpt, type Block, type Doc } from "./type";
 
-const FACT_COLUMNS = [0, 172, 312, 452, WIDTH + 10];
 const DOOR_COLUMN = 58;
-const LINE_HEIGHT = 18.5;
-
-function masthead(doc: Doc, outline: Outline): Block[] {
-  const { facility, template, dates, revision, facts, verdict } = outline;
-  const { text, tint } = TONES[verdict.tone];
-  const title = facility.length > 36 ? TYPE.figure : TYPE.title;
-  return [
-    together([
-      { x: 0, blocks: label(doc, "Walkthrough report", WIDTH, { color: TONES.good.text }) },
-      { x: 0, blocks: label(doc, `Revision ${revision}`, WIDTH, { align: "right" }) },
-    ]),
-    gap(2),
-    ...excerpt(doc, facility, title, WIDTH, 3),
-    ...excerpt(doc, `${template} · ${dates.long}`, TYPE.lead, WIDTH, 3),
-    gap(9),
-    hairline(doc, TONES.good.solid, 2),
-    gap(8),
-    together(
-      facts.map((fact, index) => {
-        const [x = 0, end = WIDTH] = FACT_COLUMNS.slice(index);
-        const width = end - x - 10;
-        return {
-          x,
-          blocks: [
-            ...label(doc, fact.label, width),
-            ...excerpt(doc, fact.value, TYPE.strong, width, 3),
-          ],
-        };
-      }),
-    ),
-    gap(11),
-    panel(
-      doc,
-      paragraph(doc, verdict.label, { ...TYPE.heading, color: text }, WIDTH - 24),
-      WIDTH,
-      tint,
-      7,
-    ),
-    gap(9),
-    charts(doc, outline),
-  ];
-}
+/** Room for the line that says how many more there are. */
+const MORE_HEIGHT = 15;
 
 function listHead(doc: Doc, title: string, remark = ""): Block[] {
   const aside = { ...TYPE.small, leading: TYPE.strong.leading, align: "right" as const };
@@ -67,7 +27,7 @@ function listHead(doc: Doc, title: string, remark = ""): Block[] {
   ];
 }
 
-function line(doc: Doc, { tag, door, title, marks }: Entry): Block[] {
+function line(doc: Doc, { tag, door, title, marks, remarks }: Headline): Block[] {
   const { cells, edge } = markCells(doc, marks);
   const x = INDENT + (door ? DOOR_COLUMN : 0);
   const row = together([
@@ -76,7 +36,8 @@ function line(doc: Doc, { tag, door, title, marks }: Entry): Block[] {
     { x, blocks: excerpt(doc, title, TYPE.body, edge - x) },
     ...cells,
   ]);
-  return [gap(2), row, gap(2), hairline(doc)];
+  const below = remarks.flatMap((remark) => excerpt(doc, remark, TYPE.small, WIDTH - x));
+  return [gap(2), row, together([{ x, blocks: below }]), gap(2), hairline(doc)];
 }
 
 function caveatList(doc: Doc, caveats: string[]): Block[] {
@@ -84,49 +45,56 @@ function caveatList(doc: Doc, caveats: string[]): Block[] {
   return caveats.length ? [...listHead(doc, "About this report"), ...lines] : [];
 }
 
-/** Deals the lines out in turn, with more for the lists that come first. */
-function shareOut(lines: number, wanted: number[]): number[] {
-  const given = wanted.map(() => 0);
-  for (let left = lines, round = 0; left > 0 && round < lines; round++) {
-    wanted.forEach((most, index) => {
-      const extra = Math.min(left, most - (given[index] ?? 0), round ? wanted.length - index : 1);
-      given[index] = (given[index] ?? 0) + extra;
-      left -= extra;
-    });
-  }
-  return given;
+interface List {
+  head: Block[];
+  lines: Headline[];
+  /** Those of `lines` that have found room, from the first. */
+  shown: Block[][];
+}
+
+/** Deals the room out in turn, with more for the lists that come first. */
+function shareOut(doc: Doc, lists: List[], room: number) {
+  let left = room;
+  const deal = ({ lines, shown }: List) => {
+    const next = lines[shown.length];
+    if (!next) return false;
+    const blocks = line(doc, next);
+    const cost = heightOf(blocks) - (next === lines.at(-1) ? MORE_HEIGHT : 0);
+    if (cost > left) return false;
+    left -= cost;
+    shown.push(blocks);
+    return true;
+  };
+  const turns = lists.flatMap((_, index) => lists.slice(0, lists.length - index));
+  let isDealing = true;
+  while (isDealing) isDealing = turns.map(deal).includes(true);
 }
 
 export function drawSummary(sheet: Sheet, outline: Outline) {
   const { doc } = sheet;
-  const { findings, failures, sinceLast } = outline;
+  const { findings, failures, resolved } = outline.headlines;
+  const { sinceLast } = outline;
   sheet.y = 44;
   sheet.add(...masthead(doc, outline));
 
-  const lists = [
-    { head: findings.length ? listHead(doc, "Findings at doors") : [], entries: findings },
-    { head: failures.length ? listHead(doc, "Failed items") : [], entries: failures },
-    {
-      head: sinceLast
-        ? listHead(doc, `Since the last walk: ${sinceLast.summary}`, sinceLast.date)
-        : [],
-      entries: sinceLast?.resolved ?? [],
+  const lists: List[] = present([
+    findings.length && { head: listHead(doc, "Findings at doors"), lines: findings },
+    failures.length && { head: listHead(doc, "Failed items"), lines: failures },
+    sinceLast && {
+      head: listHead(doc, `Since the last walk: ${sinceLast.summary}`, sinceLast.date),
+      lines: resolved,
     },
-  ];
+  ]).map((list) => ({ ...list, shown: [] }));
   const caveats = caveatList(doc, outline.caveats);
-  const room = sheet.room - heightOf([...lists.flatMap(({ head }) => head), ...caveats]);
-  const shares = shareOut(
-    Math.floor(room / LINE_HEIGHT),
-    lists.map(({ entries }) => entries.length),
-  );
+  const fixed = sumOf(lists, ({ head, lines }) => heightOf(head) + (lines.length && MORE_HEIGHT));
+  shareOut(doc, lists, sheet.room - fixed - heightOf(caveats));
 
-  lists.forEach(({ head, entries }, index) => {
-    const share = shares[index] ?? 0;
-    const shown = share < entries.length ? entries.slice(0, Math.max(0, share - 1)) : entries;
-    sheet.add(...head, ...shown.flatMap((entry) => line(doc, entry)));
-    if (shown === entries) return;
-    const more = `${formatCount(entries.length - shown.length)} more on the following pages`;
+  for (const { head, lines, shown } of lists) {
+    sheet.add(...head, ...shown.flat());
+    const rest = sumOf(lines.slice(shown.length), ({ count }) => count);
+    if (!rest) continue;
+    const more = `${formatCount(rest)} more on the following pages`;
     sheet.row([{ x: INDENT, blocks: [gap(3), ...excerpt(doc, more, TYPE.small, WIDTH)] }]);
-  });
+  }
   sheet.add(...caveats);
 }

@@ -1,5 +1,6 @@
 // The report's tables: the checklist, the doors by building, and the audit trail.
 import { formatCount } from "@walkthrough/core";
+import { sumOf } from "../lists";
 import type { BuildingRow, Outline } from "../outline/types";
 import { TONES } from "../palette";
 import { label, tagCell } from "./marks";
@@ -17,7 +18,7 @@ function table(sheet: Sheet, columns: Column[]) {
   const placed = columns.map(([title, width, align], index) => ({
     title,
     align,
-    x: columns.slice(0, index).reduce((sum, [, before]) => sum + before, 0),
+    x: sumOf(columns.slice(0, index), ([, before]) => before),
     width: align ? width : width - 8,
   }));
   const heads = placed.map(({ title, x, width, align }) => ({
@@ -87,9 +88,7 @@ export function drawDoors(sheet: Sheet, { buildings, coverage }: Outline) {
     );
 
   for (const row of buildings) add(row.name, countsOf(row), TYPE.body);
-  const totals = titles.map((_, index) =>
-    buildings.reduce((sum, row) => sum + (countsOf(row)[index] ?? 0), 0),
-  );
+  const totals = titles.map((_, index) => sumOf(buildings, (row) => countsOf(row)[index] ?? 0));
   if (buildings.length > 1) add("All buildings", totals, TYPE.strong);
 
   sheet.repeated = null;

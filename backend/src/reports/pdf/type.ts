@@ -1,5 +1,6 @@
 // Sets text: measures it across fonts, breaks it into lines, and draws a line.
 import { LineBreaker } from "linebreak";
+import { sumOf } from "../lists";
 import { graphemesOf, printable, runsOf, type Run } from "./fonts";
 
 export type Doc = PDFKit.PDFDocument;
@@ -31,7 +32,7 @@ const runWidth = (doc: Doc, run: Run, style: Style) =>
   inFont(doc, run, style).widthOfString(run.text) + (style.tracking ?? 0) * run.text.length;
 
 const measure = (doc: Doc, text: string, style: Style) =>
-  runsOf(text, style.bold).reduce((sum, run) => sum + runWidth(doc, run, style), 0);
+  sumOf(runsOf(text, style.bold), (run) => runWidth(doc, run, style));
 
 export const widthOf = (doc: Doc, text: string, style: Style) =>
   measure(doc, printable(text).replaceAll("\n", " "), style);
