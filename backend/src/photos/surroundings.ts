@@ -1,15 +1,17 @@
 // What an upload must be judged against, read in one query however many photos its walk has.
 import { and, eq, ne, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../platform/database";
+import { defineQuery } from "../platform/prepared";
 import { walkColumns } from "../walks/rows";
 import { walks } from "../walks/tables";
 import { photoRowColumns } from "./rows";
 import { photos } from "./tables";
 
-export async function surroundingsOf(db: Db, id: string, walkId: string | null) {
+const surroundings = defineQuery((db) => {
+  const [id, walkId] = [sql.placeholder("id"), sql.placeholder("walkId")];
   const ofWalk = (state: SQL) =>
-    db.$count(photos, and(sql`${photos.walkId} = ${walkId}`, ne(photos.id, id), state));
-  const [found] = await db
+    db.$count(photos, and(eq(photos.walkId, walkId), ne(photos.id, id), state));
+  return db
     .select({
       walk: walkColumns,
       /** What is known of this photo already. */
@@ -18,9 +20,11 @@ export async function surroundingsOf(db: Db, id: string, walkId: string | null) 
       othersAwaited: ofWalk(eq(photos.state, "awaited")),
     })
     .from(sql`(select) as upload`)
-    .leftJoin(walks, sql`${walks.id} = ${walkId}`)
+    .leftJoin(walks, eq(walks.id, walkId))
     .leftJoin(photos, eq(photos.id, id));
-  return found!;
-}
+});
+
+export const surroundingsOf = async (db: Db, id: string, walkId: string | null) =>
+  (await surroundings(db).execute({ id, walkId }))[0]!;
 
 export type Surroundings = Awaited<ReturnType<typeof surroundingsOf>>;

@@ -1,8 +1,9 @@
 // The photos that a batch names, and all those of the walks that it finishes or settles.
 import type { CommandOf } from "@walkthrough/core";
-import { or } from "drizzle-orm";
+import { or, sql } from "drizzle-orm";
 import { bulkInsert, isAnyOf } from "../platform/bulk";
 import { lock } from "../platform/locks";
+import { defineQuery } from "../platform/prepared";
 import type { Batch, WorkingSet } from "../sync/batch";
 import type { WalkRow } from "../walks/tables";
 import { batchWalks } from "../walks/working-set";
@@ -13,6 +14,18 @@ interface Photos {
   byId: Map<string, PhotoRow>;
   changed: Map<string, PhotoRow>;
 }
+
+const photosNamed = defineQuery((db) =>
+  db
+    .select(photoRowColumns)
+    .from(photos)
+    .where(
+      or(
+        isAnyOf(photos.id, sql.placeholder("ids")),
+        isAnyOf(photos.walkId, sql.placeholder("walkIds")),
+      ),
+    ),
+);
 
 export const batchPhotos: WorkingSet<Photos> = {
   async load(batch) {
@@ -28,10 +41,7 @@ export const batchPhotos: WorkingSet<Photos> = {
     if (ids.length + walkIds.length === 0) return { byId: new Map(), changed: new Map() };
 
     await lock(batch.tx, { photo: ids });
-    const rows = await batch.tx
-      .select(photoRowColumns)
-      .from(photos)
-      .where(or(isAnyOf(photos.id, ids), isAnyOf(photos.walkId, walkIds)));
+    const rows = await photosNamed(batch.tx).execute({ ids, walkIds });
     return { byId: new Map(rows.map((row) => [row.id, row])), changed: new Map() };
   },
   writes: ({ changed }) => bulkInsert(photos, [...changed.values()], "id"),

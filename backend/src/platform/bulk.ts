@@ -1,25 +1,39 @@
 // SQL that grows no longer with the number of rows: a column's values travel as one parameter.
-import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import {
+  getTableColumns,
+  getTableName,
+  Placeholder,
+  sql,
+  StringChunk,
+  type SQL,
+  type SQLWrapper,
+} from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Db } from "./database";
 
-export const isAnyOf = (column: SQLWrapper, values: Iterable<string | number>) =>
-  sql`${column} = any(${sql.param([...values])})`;
+export const isAnyOf = (column: SQLWrapper, values: Iterable<string | number> | Placeholder) =>
+  sql`${column} = any(${values instanceof Placeholder ? values : sql.param([...values])})`;
 
-/**
- * One column of the rows to insert. A value that they all share is sent, and parsed, only once.
- * The rest go as JSON lists, which PostgreSQL steps through side by side.
- */
-function columnOf(column: PgColumn, values: unknown[]): SQL {
-  const type = sql.raw(column.getSQLType());
-  const [first] = values;
-  if (values.every((value) => value === first)) {
-    return sql`${sql.param(first ?? null, column)}::${type}`;
-  }
+/** Lists in one `select` are stepped through side by side, and so make rows. */
+function listOf(column: PgColumn, values: unknown[]): SQL {
   const isArray = column.dataType === "array";
   const list = isArray ? values.map((value) => value && column.mapToDriverValue(value)) : values;
-  return sql`json_array_elements_text(${JSON.stringify(list)})::${type}`;
+  return sql`json_array_elements_text(${JSON.stringify(list)})::${sql.raw(column.getSQLType())}`;
+}
+
+/** Most of a batch's columns hold one value throughout, which is then sent and parsed only once. */
+function byColumn(table: PgTable, rows: readonly Record<string, unknown>[]) {
+  const shared: Record<string, unknown> = {};
+  const lists: Record<string, SQL> = {};
+  const first = rows[0]!;
+  for (const [key, column] of Object.entries<PgColumn>(getTableColumns(table))) {
+    if (column.hasDefault && !(key in first)) continue;
+    const values = rows.map((row) => row[key]);
+    if (values.every((value) => value === values[0])) shared[toSnakeCase(key)] = values[0];
+    else lists[toSnakeCase(key)] = listOf(column, values);
+  }
+  return { shared, lists };
 }
 
 /** Inserts `rows` in order. With `replaceBy`, a row replaces any that has the same value there. */
@@ -29,17 +43,21 @@ export function bulkInsert<Table extends PgTable>(
   replaceBy?: keyof Table["$inferInsert"] & string,
 ): SQL[] {
   if (rows.length === 0) return [];
-  const columns = Object.entries<PgColumn>(getTableColumns(table)).filter(
-    ([key, column]) => !column.hasDefault || key in rows[0]!,
-  );
-  const names = columns.map(([key]) => `"${toSnakeCase(key)}"`);
-  const valuesOf = (key: string) => rows.map((row: Record<string, unknown>) => row[key]);
-  const source = columns.map(([key, column]) => columnOf(column, valuesOf(key)));
+  const { shared, lists } = byColumn(table, rows);
+  const quoted = (columns: object) => Object.keys(columns).map((name) => `"${name}"`);
+  const names = [...quoted(shared), ...quoted(lists)];
+  const into = `"${getTableName(table)}"`;
   const replace = replaceBy
     ? `on conflict ("${toSnakeCase(replaceBy)}") do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`
     : "";
-  const insert = sql.raw(`insert into "${getTableName(table)}" (${names.join()})`);
-  return [sql`${insert} select ${sql.join(source, sql.raw(","))} ${sql.raw(replace)}`];
+  const selected = sql.join(
+    [...quoted(shared).map((name) => new StringChunk(name)), ...Object.values(lists)],
+    new StringChunk(","),
+  );
+  return [
+    sql`${sql.raw(`insert into ${into} (${names.join()})`)} select ${selected}
+        from json_populate_record(null::${sql.raw(into)}, ${JSON.stringify(shared)}) ${sql.raw(replace)}`,
+  ];
 }
 
 /** Runs writes to different tables as one statement, and so in one round trip. */

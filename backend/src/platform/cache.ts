@@ -1,12 +1,12 @@
 // Memory for rows that never change, so that nothing ever has to be told to forget one.
-import QuickLRU from "quick-lru";
+import { LRUCache } from "lru-cache";
 import type { Platform } from "./platform";
 
 /** Each platform gets its own, since a process may hold more than one database. */
-export function defineCache<Value>(maxSize: number) {
-  const caches = new WeakMap<Platform, QuickLRU<string, Value>>();
+export function defineCache<Value extends object | string>(max: number) {
+  const caches = new WeakMap<Platform, LRUCache<string, Value>>();
   return (platform: Platform) => {
-    if (!caches.has(platform)) caches.set(platform, new QuickLRU({ maxSize }));
+    if (!caches.has(platform)) caches.set(platform, new LRUCache({ max }));
     return caches.get(platform)!;
   };
 }

@@ -5,6 +5,9 @@ import { dirname, join } from "node:path";
 import { checkedKey, type Files } from "./files";
 import { during } from "./outage";
 
+/** Ends the name of a file that is being written, or that a crash cut off. No key holds it. */
+const DRAFT = "~";
+
 /** A new name survives a power cut only once the folder that holds it is synced too. */
 async function syncFolder(folder: string) {
   if (process.platform === "win32") return;
@@ -27,7 +30,7 @@ function nullIfMissing(error: NodeJS.ErrnoException) {
 
 /** Written aside and then renamed, so that a crash leaves the whole file or none of it. */
 async function writeDurably(path: string, bytes: Uint8Array) {
-  const draft = `${path}.${randomUUID()}`;
+  const draft = `${path}.${randomUUID()}${DRAFT}`;
   const write = () => writeFile(draft, bytes, { flush: true });
   try {
     const isFolderMissing = (await write().catch(nullIfMissing)) === null;
@@ -43,7 +46,7 @@ async function writeDurably(path: string, bytes: Uint8Array) {
 async function* keysUnder(folder: string, prefix: string): AsyncIterable<string> {
   for await (const entry of (await opendir(folder).catch(nullIfMissing)) ?? []) {
     if (entry.isDirectory()) yield* keysUnder(join(folder, entry.name), `${prefix}${entry.name}/`);
-    else yield prefix + entry.name;
+    else if (!entry.name.endsWith(DRAFT)) yield prefix + entry.name;
   }
 }
 

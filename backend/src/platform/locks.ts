@@ -2,12 +2,19 @@
 import { crc32 } from "node:zlib";
 import { sql } from "drizzle-orm";
 import type { Db } from "./database";
+import { defineQuery } from "./prepared";
 
 /** A transaction takes each kind at most once, and in this order, so that none can deadlock. */
 const KINDS = ["record", "door", "photo"] as const;
 
 /** Keys share this many locks of each kind, so that no batch can fill PostgreSQL's lock table. */
 const STRIPES = 1024;
+
+const takeLocks = defineQuery((db) =>
+  db
+    .select({ taken: sql`pg_advisory_xact_lock(stripe)` })
+    .from(sql`unnest(${sql.placeholder("stripes")}::bigint[]) as stripe`),
+);
 
 type Keys = Partial<Record<(typeof KINDS)[number], Iterable<string>>>;
 
@@ -16,6 +23,5 @@ export async function lock(tx: Db, keys: Keys) {
     Array.from(new Set(keys[kind]), (key) => rank * STRIPES + (crc32(key) % STRIPES)),
   );
   if (stripes.length === 0) return;
-  const ordered = sql.param([...new Set(stripes)].sort((a, b) => a - b));
-  await tx.execute(sql`select pg_advisory_xact_lock(unnest(${ordered}::bigint[]))`);
+  await takeLocks(tx).execute({ stripes: [...new Set(stripes)].sort((a, b) => a - b) });
 }

@@ -1,7 +1,8 @@
 // Reads reports, as rows and as the records that clients get.
 import { emailStateOf, type Report } from "@walkthrough/core";
-import { desc, eq, inArray } from "drizzle-orm";
+import { desc, eq, inArray, sql } from "drizzle-orm";
 import type { Db } from "../platform/database";
+import { defineQuery } from "../platform/prepared";
 import { groupBy } from "./lists";
 import { deliveries, reports, type DeliveryRow, type ReportRow } from "./tables";
 
@@ -40,10 +41,16 @@ export async function findReport(db: Db, id: string): Promise<ReportRow | undefi
   return (await db.select().from(reports).where(eq(reports.id, id)))[0];
 }
 
-export async function latestRevision(db: Db, walkId: string): Promise<ReportRow | undefined> {
-  const ofWalk = db.select().from(reports).where(eq(reports.walkId, walkId));
-  return (await ofWalk.orderBy(desc(reports.revision)).limit(1))[0];
-}
+const latestOfWalk = defineQuery((db) =>
+  db
+    .selectDistinctOn([reports.walkId])
+    .from(reports)
+    .where(eq(reports.walkId, sql.placeholder("walkId")))
+    .orderBy(reports.walkId, desc(reports.revision)),
+);
+
+export const latestRevision = async (db: Db, walkId: string): Promise<ReportRow | undefined> =>
+  (await latestOfWalk(db).execute({ walkId }))[0];
 
 /** By walk id. A walk that nobody has asked a report of has none. */
 export async function latestReports(db: Db, walkIds: string[]): Promise<Map<string, Report>> {

@@ -15,7 +15,7 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 const about = (summary: string) => ({
   summary,
-  tags: ["units"],
+  tags: ["Units"],
   params: z.object({ id: z.string() }),
 });
 const unitPage = z.object({ items: z.array(unitSchema), nextCursor: z.null() });
