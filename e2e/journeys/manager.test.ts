@@ -122,3 +122,39 @@ it("sends a facility's reports to its own recipients alone, until it follows the
   await switchDefault();
   await eventually(settingsAtHarbor).toEqual({ organization: settings, facility: null });
 });
+
+it("finds, moves and corrects items in a template of 1,000, and refuses one more", async () => {
+  const items = Array.from({ length: 1000 }, (_, index) => `Light ${index + 1} works`);
+  await site.manager.addTemplate({ name: "Every light", items });
+  const phone = await openPhone({ login: "manager" });
+  const inView = (text: string) =>
+    eventually(async () => {
+      const box = await phone.text(text).boundingBox();
+      return box !== null && box.y > 60 && box.y < 700;
+    }).toBe(true);
+  await phone.tap(/Templates/);
+  await phone.tap(/Every light/);
+  await phone.control("Search items", "searchbox").fill("LIGHT 777");
+  await phone.tap(/^777\. /);
+  await phone.type("Item text", "Light 777 is lit");
+  await phone.tap("Done");
+  await phone.tap("Clear search");
+  await phone.tap(/^1\. Light 1 /);
+  await phone.type("Position", "1,000");
+  await phone.tap("Done");
+  await inView("1000. Light 1 works");
+
+  await phone.tap("Add item");
+  await phone.type("Item text", "One too many");
+  await phone.tap("Done");
+  await phone.tap("Save template");
+  await inView("A template can have at most 1,000 items");
+  await phone.tap(/^1\. Light 2 /);
+  await phone.tap("Delete item");
+  await phone.tap("Delete");
+  await phone.tap("Save template");
+  await phone.see(/^Version 2/);
+  const saved = (await templateNamed("Every light"))!.items.map(({ text }) => text);
+  expect(saved).toContain("Light 777 is lit");
+  expect(saved.slice(-2)).toEqual(["Light 1 works", "One too many"]);
+});

@@ -88,3 +88,14 @@ describe("a pasted spreadsheet", () => {
     ]);
   });
 });
+
+it("drops the answers that paper prints after an item, and keeps an item's own words", () => {
+  const pasted =
+    "Gate works? Yes/No\nLights on  Y / N / NA\nTidy ☐ Pass ☐ Fail\nSign says yes or no";
+  expect(parseChecklist(pasted).items.map(({ text }) => text)).toEqual([
+    "Gate works?",
+    "Lights on",
+    "Tidy",
+    "Sign says yes or no",
+  ]);
+});

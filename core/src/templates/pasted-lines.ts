@@ -17,6 +17,9 @@ const ALONE = /^(?:\d{1,4}(?:\.\d+)*|o)$/;
 const MARKER = new RegExp(`^(?:(?:${BULLET.source})\\s*|(?:${SPACED.source})(?:\\s+|$))+`, "i");
 const TIGHT_NUMBER = /^\d{1,4}[.)](?=\p{L})/u;
 const ANSWER_SPACE = /^(?:[\s_☐□/|.=*-]|pass|fail|n\/a|yes|no|true|false|\b[xyn]\b)*$/i;
+/** What paper has after an item's words: a line to write on, or `Yes / No` to ring. */
+const ANSWER_AFTER =
+  / ?_{3,}$| (?:[☐□] ?)?(?:pass|yes|y) ?[/☐□][ /☐□]{0,3}(?:fail|no|n)(?:[ /☐□]{1,5}n\/?a)?(?: ?[☐□])?$/i;
 /** A spreadsheet quotes a cell that has a line break in it. */
 const BROKEN_CELL = /(?<=^|\t)"((?:[^"\n]|"")*\n(?:[^"]|"")*)"(?=\t|$)/gm;
 
@@ -27,7 +30,7 @@ function readLine(line: string, afterBlank: boolean): PastedLine {
   const cells = bare.map((cell, column) =>
     (column === first && ALONE.test(cell)) || ANSWER_SPACE.test(cell)
       ? ""
-      : cell.replace(/ ?_{3,}$/, ""),
+      : cell.replace(ANSWER_AFTER, ""),
   );
   const listed = bare[first] !== raw[first] || ALONE.test(raw[first] ?? "");
   return { cells, words: cells.filter(Boolean), listed, afterBlank };

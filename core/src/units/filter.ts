@@ -17,6 +17,21 @@ function simplify(text: string): string {
   return plain.replace(/[\u0300-\u036f\u2010-\u2019\s.,'#/_-]/g, "");
 }
 
+const wordsOf = (search: string) =>
+  search
+    .split(/[\s,]+/)
+    .map(simplify)
+    .filter(Boolean);
+
+/** A test for any other list that reads a search as the unit list does. */
+export function searchFor(search: string) {
+  const words = wordsOf(search);
+  return (...fields: (string | null | undefined)[]): boolean => {
+    const text = simplify(fields.join("|"));
+    return words.every((word) => text.includes(word));
+  };
+}
+
 const searchTexts = new WeakMap<Unit, string>();
 
 function searchTextOf(unit: Unit): string {
@@ -37,10 +52,7 @@ export function filterUnits<Row extends Unit>(units: readonly Row[], filter: Uni
       (!sizes.length || sizes.includes(unit.sizeLabel)) &&
       (!buildings.length || buildings.includes(unit.building ?? "")),
   );
-  const words = search
-    .split(/[\s,]+/)
-    .map(simplify)
-    .filter(Boolean);
+  const words = wordsOf(search);
   if (!words.length) return kept;
 
   const wholeNumber = `|${words.join("")}|`;

@@ -36,6 +36,7 @@ export function EditorFooter({ editor, onAdd, onSave }: Props) {
         <ButtonPair>
           <Button kind="secondary" icon="add" label="Add item" onPress={onAdd} />
           <Button
+            kind={unsaved ? "primary" : "secondary"}
             label={unsaved ? "Save template" : "Saved"}
             icon={unsaved ? undefined : "checkmark"}
             disabled={!unsaved}

@@ -6,9 +6,17 @@ type Items = readonly TemplateItem[];
 
 export const sectionOf = (item: TemplateItem | undefined) => item?.section?.trim() || null;
 
-export const sectionsOf = (items: Items) => [
-  ...new Set(items.flatMap((item) => sectionOf(item) ?? [])),
-];
+const SUGGESTED_SECTIONS = 12;
+
+/** All the sections of a usual template, in order. Of a very long one, those around `index`. */
+export function sectionsNear(items: Items, index: number): string[] {
+  const namesIn = (some: Items) =>
+    [...new Set(some.map(sectionOf))].filter((name) => name !== null);
+  const all = namesIn(items);
+  const centred = namesIn(items.slice(0, index)).length - SUGGESTED_SECTIONS / 2;
+  const first = Math.max(0, Math.min(centred, all.length - SUGGESTED_SECTIONS));
+  return all.slice(first, first + SUGGESTED_SECTIONS);
+}
 
 const inserted = (items: Items, index: number, item: TemplateItem) => [
   ...items.slice(0, index),

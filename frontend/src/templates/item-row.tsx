@@ -1,16 +1,19 @@
 // An item in the editor, under its section's heading if it is the section's first.
 import { plural, type TemplateItem } from "@walkthrough/core";
+import { memo } from "react";
 import { Column, IconButton, ListRow, Row, SectionTitle, type Status } from "@/components";
 import { sectionOf } from "./item-order";
 
-interface Props {
-  items: readonly TemplateItem[];
+export interface ItemRowProps {
+  item: TemplateItem;
   index: number;
+  opensSection: boolean;
+  isLast: boolean;
   error?: string;
   /** A section's id is its name. */
   onOpen: (kind: "item" | "section", id: string) => void;
   /** Given while reordering, when the row shows arrows in place of opening. */
-  onStep?: (step: -1 | 1) => void;
+  onStep?: (index: number, by: -1 | 1) => void;
 }
 
 function marksOf({ requiresPhotoOnFail, followUps = [] }: TemplateItem): Status[] {
@@ -21,11 +24,9 @@ function marksOf({ requiresPhotoOnFail, followUps = [] }: TemplateItem): Status[
   return marks;
 }
 
-export function ItemRow({ items, index, error, onOpen, onStep }: Props) {
-  const item = items[index];
-  if (!item) return null;
+export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
+  const { item, index, opensSection, isLast, error, onOpen, onStep } = props;
   const section = sectionOf(item);
-  const opensSection = section !== sectionOf(items[index - 1]);
   const row = { testID: "template-item", title: `${index + 1}. ${item.text}`, error };
 
   const rename = section && (
@@ -41,13 +42,13 @@ export function ItemRow({ items, index, error, onOpen, onStep }: Props) {
         icon="arrow-up"
         label={`Move up: ${item.text}`}
         disabled={index === 0}
-        onPress={() => onStep(-1)}
+        onPress={() => onStep(index, -1)}
       />
       <IconButton
         icon="arrow-down"
         label={`Move down: ${item.text}`}
-        disabled={index === items.length - 1}
-        onPress={() => onStep(1)}
+        disabled={isLast}
+        onPress={() => onStep(index, 1)}
       />
     </Row>
   );
@@ -66,4 +67,4 @@ export function ItemRow({ items, index, error, onOpen, onStep }: Props) {
       )}
     </Column>
   );
-}
+});

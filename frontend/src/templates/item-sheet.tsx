@@ -12,7 +12,7 @@ import { askToConfirm, Button, Sheet, TextField } from "@/components";
 import { ButtonPair } from "@/forms/button-pair";
 import { SuggestedTextField } from "@/forms/suggested-text-field";
 import { wholeNumberIn } from "@/forms/whole-number";
-import { movedTo, sectionsOf, settled } from "./item-order";
+import { movedTo, sectionsNear, settled } from "./item-order";
 import { FollowUpFields, QuestionFields } from "./question-fields";
 
 interface Props {
@@ -20,13 +20,16 @@ interface Props {
   items: TemplateItem[];
   onChange: (items: TemplateItem[]) => void;
   onAddAt: (items: TemplateItem[], index: number) => void;
+  /** The item is new or has moved, and may be out of sight. */
+  onPlaced: () => void;
   onClose: () => void;
 }
 
 const isBlank = (item: TemplateItem) =>
   allQuestions([item]).every(({ text, hint }) => !text.trim() && !hint?.trim());
 
-export function ItemSheet({ id, items, onChange, onAddAt, onClose }: Props) {
+export function ItemSheet({ id, items, onChange, onAddAt, onPlaced, onClose }: Props) {
+  const [placeAtFirst] = useState(() => items.findIndex((each) => each.id === id && each.text));
   const [tried, setTried] = useState(false);
   const [position, setPosition] = useState<string | null>(null);
   const index = items.findIndex((each) => each.id === id);
@@ -47,6 +50,8 @@ export function ItemSheet({ id, items, onChange, onAddAt, onClose }: Props) {
 
   function leave(next: TemplateItem[]) {
     if (next.length !== items.length || next.some((each, at) => each !== items[at])) onChange(next);
+    const place = next.findIndex((each) => each.id === id);
+    if (place >= 0 && place !== placeAtFirst) onPlaced();
     onClose();
   }
 
@@ -82,7 +87,7 @@ export function ItemSheet({ id, items, onChange, onAddAt, onClose }: Props) {
       <QuestionFields key={id} name="Item" question={item} onChange={edit} errorOf={errorOf} />
       <SuggestedTextField
         label="Section"
-        suggestions={sectionsOf(others)}
+        suggestions={sectionsNear(others, index)}
         value={item.section ?? ""}
         onChangeText={(section) => edit({ section })}
         limit={LIMITS.titleLength}

@@ -1,18 +1,16 @@
 // The template editor. Every keystroke goes into a draft on the phone, and Save makes a version.
-import type { FlashListRef } from "@shopify/flash-list";
 import { allQuestions, type FieldError, type TemplateItem } from "@walkthrough/core";
-import { useRef, useState } from "react";
+import { useCallback, useState } from "react";
 import { GuardedScreen } from "@/access/guarded";
 import { DetailHeader, EmptyState, IconButton, Screen } from "@/components";
 import { newId } from "@/device/ids";
-import { CardList } from "@/lists";
 import { EditorFooter } from "./editor-footer";
-import { sectionOf, stepped, withSectionRenamed } from "./item-order";
-import { ItemRow } from "./item-row";
+import { ItemList } from "./item-list";
+import { sectionOf, withSectionRenamed } from "./item-order";
 import { ItemSheet } from "./item-sheet";
 import { PasteSheet } from "./paste-sheet";
 import { SectionSheet } from "./section-sheet";
-import { TemplateFields } from "./template-fields";
+import { Still } from "./still";
 import { TemplateMenu, type Navigation } from "./template-menu";
 import { useTemplateEditor, type Editor } from "./use-template-editor";
 
@@ -36,9 +34,9 @@ type Open = { kind: "menu" | "paste" } | { kind: "item" | "section"; id: string 
 function Editing({ editor, navigation }: { editor: Editor; navigation: Navigation }) {
   const { draft, saved, unsaved, change } = editor;
   const { items } = draft;
-  const list = useRef<FlashListRef<TemplateItem>>(null);
   const [open, setOpen] = useState<Open | null>(null);
-  const [reordering, setReordering] = useState(false);
+  const [reveal, setReveal] = useState<{ id?: string } | null>(null);
+  const openRow = useCallback((kind: "item" | "section", id: string) => setOpen({ kind, id }), []);
   const close = () => setOpen(null);
 
   function addItem(to: TemplateItem[], index: number) {
@@ -48,11 +46,17 @@ function Editing({ editor, navigation }: { editor: Editor; navigation: Navigatio
     setOpen({ kind: "item", id: item.id });
   }
 
+  function addPasted(pasted: TemplateItem[], title: string | null) {
+    // Under a name that is already there, a lone heading can only be a section's.
+    const section = draft.name ? title : null;
+    const added = pasted.map((item) => ({ ...item, section: item.section ?? section }));
+    change({ items: [...items, ...added], name: draft.name || (title ?? "") });
+    if (items.length) setReveal({ id: added[0]?.id });
+    close();
+  }
+
   function show([first]: FieldError[]) {
-    if (!first) return;
-    const index = /^items\.(\d+)/.exec(first.field)?.[1];
-    if (index) void list.current?.scrollToIndex({ index: Number(index) });
-    else list.current?.scrollToOffset({ offset: 0 });
+    if (first) setReveal({ id: items[Number(/^items\.(\d+)/.exec(first.field)?.[1])]?.id });
   }
 
   const version = saved && `Version ${saved.version} · ${saved.savedByName}`;
@@ -78,39 +82,17 @@ function Editing({ editor, navigation }: { editor: Editor; navigation: Navigatio
   );
   return (
     <Screen scroll={false} header={header} footer={footer} testID="template-editor">
-      <CardList
-        ref={list}
-        data={items}
-        header={
-          <TemplateFields
-            editor={editor}
-            reordering={reordering}
-            onReorder={setReordering}
-            onPaste={() => setOpen({ kind: "paste" })}
-          />
-        }
-        renderItem={({ index }) => (
-          <ItemRow
-            items={items}
-            index={index}
-            error={editor.errorOf(`items.${index}`)}
-            onOpen={(kind, id) => setOpen({ kind, id })}
-            onStep={
-              reordering ? (step) => change({ items: stepped(items, index, step) }) : undefined
-            }
-          />
-        )}
-      />
+      <Still covered={open !== null}>
+        <ItemList
+          editor={editor}
+          reveal={reveal}
+          onOpen={openRow}
+          onPaste={() => setOpen({ kind: "paste" })}
+        />
+      </Still>
       {open?.kind === "menu" && <TemplateMenu editor={editor} {...navigation} onDone={close} />}
       {open?.kind === "paste" && (
-        <PasteSheet
-          used={allQuestions(items).length}
-          onClose={close}
-          onAdd={(pasted, title) => {
-            change({ items: [...items, ...pasted], name: draft.name || (title ?? "") });
-            close();
-          }}
-        />
+        <PasteSheet used={allQuestions(items).length} onClose={close} onAdd={addPasted} />
       )}
       {open?.kind === "item" && (
         <ItemSheet
@@ -118,6 +100,7 @@ function Editing({ editor, navigation }: { editor: Editor; navigation: Navigatio
           items={items}
           onChange={(next) => change({ items: next })}
           onAddAt={addItem}
+          onPlaced={() => setReveal({ id: open.id })}
           onClose={close}
         />
       )}

@@ -1,33 +1,25 @@
 // The top of the editor: a template's name, how often it is due, and which doors it takes in.
 import {
-  formatCount,
   FREQUENCIES,
   LIMITS,
   plural,
   UNIT_STATUS_NAMES,
   UNIT_STATUSES,
   unitsInScope,
+  type Frequency,
   type UnitScope,
 } from "@walkthrough/core";
-import { useMemo } from "react";
-import {
-  Banner,
-  Chip,
-  ChoiceField,
-  FieldError,
-  Row,
-  SectionTitle,
-  Text,
-  TextField,
-} from "@/components";
+import { memo } from "react";
+import { Banner, ChoiceField, TextField } from "@/components";
 import { useUnits } from "@/data";
 import { MultiChoiceField } from "@/forms/multi-choice-field";
+import { useSteadyCallback } from "@/hooks/use-steady-callback";
 import { BuildingsField } from "@/units/unit-filters";
 import { FREQUENCY_NAMES } from "./describe";
 import type { Editor } from "./use-template-editor";
 
 const FREQUENCY_OPTIONS = [
-  { value: null, label: "Any time" },
+  { value: null, label: "Anytime" },
   ...FREQUENCIES.map((value) => ({ value, label: FREQUENCY_NAMES[value] })),
 ];
 
@@ -44,17 +36,9 @@ const FRESH_SCOPES: Record<UnitScope["kind"], UnitScope> = {
   statuses: { kind: "statuses", statuses: [] },
 };
 
-interface Props {
-  editor: Editor;
-  reordering: boolean;
-  onReorder: (on: boolean) => void;
-  onPaste: () => void;
-}
-
-export function TemplateFields({ editor, reordering, onReorder, onPaste }: Props) {
-  const { draft, saved, change, errors, errorOf, setActive } = editor;
-  const { length } = draft.items;
-  const itemsError = errors.find(({ field }) => field === "items")?.message;
+export function TemplateFields({ editor }: { editor: Editor }) {
+  const { draft, saved, errorOf, setActive } = editor;
+  const change = useSteadyCallback(editor.change);
   return (
     <>
       {saved && !saved.active && (
@@ -73,41 +57,35 @@ export function TemplateFields({ editor, reordering, onReorder, onPaste }: Props
         limit={LIMITS.titleLength}
         error={errorOf("name")}
       />
-      <ChoiceField
-        label="Due"
-        options={FREQUENCY_OPTIONS}
-        value={draft.frequency}
-        onChange={(frequency) => change({ frequency })}
+      <Choices
+        frequency={draft.frequency}
+        scope={draft.unitScope}
+        error={errorOf("unitScope")}
+        change={change}
       />
-      <ScopeFields editor={editor} />
-      <SectionTitle
-        action={
-          <Row>
-            <Chip label="Paste" onPress={onPaste} />
-            {length > 1 && (
-              <Chip label="Reorder" selected={reordering} onPress={() => onReorder(!reordering)} />
-            )}
-          </Row>
-        }
-      >
-        {`Items · ${formatCount(length)}`}
-      </SectionTitle>
-      {itemsError ? <FieldError>{itemsError}</FieldError> : null}
-      {!length && !itemsError && (
-        <Text variant="caption">Each item is answered Pass, Fail or N/A.</Text>
-      )}
     </>
   );
 }
 
-function ScopeFields({ editor: { draft, change, errorOf } }: { editor: Editor }) {
+interface ChoicesProps {
+  frequency: Frequency | null;
+  scope: UnitScope | null;
+  error?: string;
+  change: Editor["change"];
+}
+
+const Choices = memo(function Choices({ frequency, scope, error, change }: ChoicesProps) {
   const units = useUnits();
-  const scope = draft.unitScope;
-  const doors = useMemo(() => unitsInScope(scope, units).length, [scope, units]);
+  const doors = unitsInScope(scope, units).length;
   const chosen = scope?.kind ?? null;
-  const error = errorOf("unitScope");
   return (
     <>
+      <ChoiceField
+        label="Due"
+        options={FREQUENCY_OPTIONS}
+        value={frequency}
+        onChange={(value) => change({ frequency: value })}
+      />
       <ChoiceField
         label="Doors to check"
         hint={scope ? `${plural(doors, "door")} today` : "A checklist only, with no lock check."}
@@ -135,4 +113,4 @@ function ScopeFields({ editor: { draft, change, errorOf } }: { editor: Editor })
       )}
     </>
   );
-}
+});

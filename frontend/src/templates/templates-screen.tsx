@@ -1,6 +1,6 @@
 // The facility's templates: unsaved drafts, those in use, and the retired.
 import { plural, type Template } from "@walkthrough/core";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { GuardedScreen } from "@/access/guarded";
 import {
   Button,
@@ -15,6 +15,7 @@ import { useRefresh, useTemplates } from "@/data";
 import { CardList, NothingSelected, useSelection } from "@/lists";
 import { describeTemplate } from "./describe";
 import { useTemplateDrafts, type Draft } from "./drafts";
+import { Still } from "./still";
 import { TemplateEditor } from "./template-editor";
 
 export function TemplatesScreen() {
@@ -30,6 +31,7 @@ function Templates() {
   const refresher = useRefresh();
   const { drafts } = useTemplateDrafts();
   const { selectedId, open, close } = useSelection((id) => `/template/${id}`);
+  const focused = useIsFocused();
   const inUse = templates.filter(({ active }) => active);
   const rows: (Template | Draft)[] = [
     ...Object.values(drafts).filter((draft) => !templates.some(({ id }) => id === draft.id)),
@@ -75,24 +77,26 @@ function Templates() {
     />
   );
   return (
-    <SplitView
-      list={
-        <Screen scroll={false} header={header}>
-          <CardList
-            data={rows}
-            refresher={refresher}
-            renderItem={renderRow}
-            ListEmptyComponent={empty}
-          />
-        </Screen>
-      }
-      detail={
-        selectedId ? (
-          <TemplateEditor key={selectedId} id={selectedId} onOpen={open} onClose={close} />
-        ) : (
-          <NothingSelected icon="clipboard-outline" thing="template" />
-        )
-      }
-    />
+    <Still covered={!focused}>
+      <SplitView
+        list={
+          <Screen scroll={false} header={header}>
+            <CardList
+              data={rows}
+              refresher={refresher}
+              renderItem={renderRow}
+              ListEmptyComponent={empty}
+            />
+          </Screen>
+        }
+        detail={
+          selectedId ? (
+            <TemplateEditor key={selectedId} id={selectedId} onOpen={open} onClose={close} />
+          ) : (
+            <NothingSelected icon="clipboard-outline" thing="template" />
+          )
+        }
+      />
+    </Still>
   );
 }

@@ -52,3 +52,14 @@ it("keeps each section in one piece as items move", () => {
   expect(settled(items("A1 B2 A3 B4"), 1)).toEqual(items("A1 A3 B4 B2"));
   expect(settled(items("A1 C2 A3 B4"), 1)).toEqual(items("A1 A3 C2 B4"));
 });
+
+it("makes a section of the one heading that is pasted into a named template", async () => {
+  const { server } = await renderApp({ url });
+  await tap("Paste");
+  await type("Checklist", "Roof:\n- No leaks\n- Gutters are clear");
+  await tap("Add 2 items");
+  await tap("Save template");
+  const { name, items } = server.templates.at(-1)!;
+  expect(name).toBe("Opening");
+  expect(items.map(({ section }) => section).slice(-2)).toEqual(["Roof", "Roof"]);
+});
