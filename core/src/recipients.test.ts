@@ -12,19 +12,25 @@ describe("pasted recipients", () => {
     "Sample, Jo <jo@example.com>; O'Neil, Pat <pat.o'neil@example.org>",
     "jo@example.com, Pat <pat.o'neil@example.org>",
     "'jo@example.com'; \u200bmailto:pat.o'neil@example.org.",
+    "To: jo@example.com and pat.o'neil@example.org",
     "Jo Sample (jo@example.com)\nPat O'Neil\tpat.o'neil@example.org",
   ])("come out right from %j", (text) => {
     expect(parseRecipients(text)).toEqual({ ok: true, value: BOTH });
   });
 
-  it.each(["jo@example", "jo.example.com", "jo@@example.com", "jo@exam..ple.com"])(
-    "name %j as the bad one",
-    (bad) => {
-      expect(parseRecipients(`pat@example.com, ${bad}`)).toMatchObject({
-        errors: [{ message: `"${bad}" is not an email address` }],
-      });
-    },
-  );
+  it.each([
+    "jo@example",
+    "jo.example.com",
+    "jo@@example.com",
+    "jo@exam..ple.com",
+    "jo smith@example.com",
+    "jo@example.co m",
+    "jo@example.com al.example.com",
+  ])("name %j as the bad one", (bad) => {
+    expect(parseRecipients(`pat@example.com, ${bad}`)).toMatchObject({
+      errors: [{ message: `"${bad}" is not an email address` }],
+    });
+  });
 
   it("stop at ten", () => {
     const list = (length: number) => Array.from({ length }, (_, n) => `m${n}@example.com`).join();

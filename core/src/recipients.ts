@@ -28,10 +28,18 @@ export const NO_REPORT_SETTINGS: ReportSettings = { reportRecipients: [], autoEm
 
 export const NO_RECIPIENTS = "No report recipients are set. A manager can add them in Settings.";
 
-/** The addresses in one entry. An entry with none is returned whole, to be refused by name. */
+/** Beside a stray word an address may be cut short, as in `jo smith@example.com`, so it is not taken. */
+function addressesInCell(cell: string): string[] {
+  const bare = cell.replace(/^[^@(]*\(([^()]*)\)$/, "$1").replace(/\b(?:mailto|to|b?cc):/gi, "");
+  const words = bare.split(/[\s<>()[\]"]+/).filter((word) => word && word !== "and");
+  if (!words.every((word) => word.includes("@"))) return [cell];
+  return words.map((word) => word.replace(/^'|['.]+$/g, ""));
+}
+
+/** The addresses in a spreadsheet's row or a list's entry. What is unclear comes back whole, to be refused by name. */
 function addressesIn(entry: string): string[] {
-  const addresses = entry.match(/[^\s<>()[\]":]+@[^\s<>()[\]":]*/g);
-  return addresses?.map((found) => found.replace(/^'|['.]+$/g, "")) ?? [entry];
+  const cells = entry.split("\t").filter((cell) => cell.includes("@"));
+  return cells.length ? cells.flatMap((cell) => addressesInCell(cell.trim())) : [entry];
 }
 
 /** `Doe, Jo <jo@example.com>` is one person, though a comma otherwise parts two. */
