@@ -47,8 +47,13 @@ it("pages through completed walks to the earliest, and filters them by walker", 
   await phone.see(/^1 walk$/);
   await phone.see("Earliest");
   await phone.tap("Any date");
-  await phone.page.getByLabel("To", { exact: true }).fill("2020-01-01");
+  await phone.page.getByLabel("To", { exact: true }).pressSequentially("01012020");
+  await phone.tap("From: today");
   await phone.tap("Done");
+  await phone.see("To must not be before From");
+  await phone.tap("Clear From");
+  await phone.tap("Done");
+  await phone.see("Up to Jan 1, 2020");
   await phone.tap("Clear filters");
   await phone.see("Routine");
 });

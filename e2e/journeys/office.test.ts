@@ -37,6 +37,10 @@ it("marks a unit checked from its page, and finds that in the completed walk and
   expect(await readFile(await (await downloading).path(), "utf8")).toContain(unit.number);
   await phone.text(/^Answers$/).click();
   await phone.see("Gate opens");
+  await phone.tap("Doors", "radio");
+  await phone.control("Search doors", "searchbox").fill(` ${unit.number.toLowerCase()}`);
+  await phone.tap("Fine 1", "checkbox");
+  await phone.see("Marked checked");
 
   await phone.tap("Walks", "tab");
   await phone.see(/^1 walk$/);
@@ -54,7 +58,12 @@ it("edits a task with a due date, and turns its refused completion red", async (
   await phone.tap(/Oil gate/);
   await phone.tap("Edit task");
   await phone.type("Title", "Oil the gate");
-  await phone.page.getByLabel("Due date", { exact: true }).fill("2031-03-01");
+  const dueDate = phone.page.getByLabel("Due date", { exact: true });
+  await dueDate.pressSequentially("02302031");
+  await phone.tap("Save task");
+  await phone.see(/^Due date must be a real date/);
+  await phone.tap("Clear Due date");
+  await dueDate.pressSequentially("03012031");
   await phone.tap("Save task");
   await phone.see("Mar 1, 2031");
   await eventually(onServer).toMatchObject({ title: "Oil the gate", dueDate: "2031-03-01" });

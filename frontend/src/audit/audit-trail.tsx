@@ -50,7 +50,11 @@ export function AuditTrail({ events, names, header, footer, empty }: Props) {
     return (
       <ListRow
         icon="checkmark-done"
-        title={`Checked ${plural(line.count, "door")}, nothing wrong`}
+        title={
+          line.first.action === "walk.answer"
+            ? `Passed ${plural(line.count, "item")}`
+            : `Checked ${plural(line.count, "door")}, nothing wrong`
+        }
         subtitle={`${byline(line.first)} to ${formatTime(line.last.at, timezone)}`}
         status={marksOf(line.first)}
         figure={line.open ? "Hide" : "Show"}

@@ -1,8 +1,18 @@
-// A finished walk's doors in walking order, which can be narrowed to those that need work.
-import { formatCount, formatTime, type WalkDetail } from "@walkthrough/core";
+// A finished walk's doors in walking order, to search or to narrow to those that need work.
+import { formatCount, formatTime, searchFor, type WalkDetail } from "@walkthrough/core";
 import { useMemo, useState } from "react";
 import { NoteList, PhotoStrip } from "@/capture";
-import { Card, Chip, ChipRow, Column, EmptyState, Icon, Row, Text } from "@/components";
+import {
+  Card,
+  Chip,
+  ChipRow,
+  Column,
+  EmptyState,
+  Icon,
+  Row,
+  SearchField,
+  Text,
+} from "@/components";
 import { useFacility, type PhotoView } from "@/data";
 import { CardList } from "@/lists";
 import { doorRows, type DoorRow } from "./door-rows";
@@ -16,8 +26,13 @@ const OUTCOMES = {
 export function DoorList({ detail, photos }: { detail: WalkDetail; photos: PhotoView[] }) {
   const { timezone } = useFacility();
   const [only, setOnly] = useState<DoorRow["outcome"] | null>(null);
+  const [search, setSearch] = useState("");
   const rows = useMemo(() => doorRows(detail), [detail]);
-  const withOutcome = (outcome: string) => rows.filter((row) => row.outcome === outcome);
+  const found = useMemo(() => {
+    const matches = searchFor(search);
+    return search ? rows.filter(({ number }) => matches(number)) : rows;
+  }, [rows, search]);
+  const withOutcome = (outcome: string) => found.filter((row) => row.outcome === outcome);
 
   function renderDoor({ item: door }: { item: DoorRow }) {
     const { icon, tone } = OUTCOMES[door.outcome];
@@ -40,8 +55,9 @@ export function DoorList({ detail, photos }: { detail: WalkDetail; photos: Photo
     );
   }
 
-  return (
+  const header = (
     <>
+      <SearchField label="Search doors" onSearch={setSearch} />
       <ChipRow label="Show only">
         {(["finding", "unchecked", "clean"] as const).map((outcome) => (
           <Chip
@@ -52,12 +68,14 @@ export function DoorList({ detail, photos }: { detail: WalkDetail; photos: Photo
           />
         ))}
       </ChipRow>
-      <CardList
-        query={only}
-        data={only ? withOutcome(only) : rows}
-        renderItem={renderDoor}
-        ListEmptyComponent={<EmptyState icon="cube-outline" title="No such doors in this walk" />}
-      />
     </>
+  );
+  return (
+    <CardList
+      header={header}
+      data={only ? withOutcome(only) : found}
+      renderItem={renderDoor}
+      ListEmptyComponent={<EmptyState icon="cube-outline" title="No such doors in this walk" />}
+    />
   );
 }

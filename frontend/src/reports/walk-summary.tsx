@@ -23,7 +23,7 @@ import { TaskRow } from "@/tasks/task-row";
 import { AnswerCard, answerRows } from "./answer-list";
 import { DownloadButton } from "./download-button";
 import { EmailCard } from "./email-card";
-import { coverageOf, syncStatuses } from "./statuses";
+import { coverageOf, EMAIL_STATUSES, syncStatuses } from "./statuses";
 
 export type LoadedWalk = ReturnType<typeof useWalkDetail> & { detail: WalkDetail };
 
@@ -35,19 +35,20 @@ export function WalkSummary({ walk, names }: { walk: LoadedWalk; names: AuditNam
   if (photos.length > 0 && photos.every(({ state }) => state === "stored")) {
     statuses.push({ label: `${plural(photos.length, "upload")} done`, tone: "accent" });
   }
+  if (detail.report?.emailState === "failed") statuses.push(EMAIL_STATUSES.failed);
   return (
     <>
       <StatusRow testID="completed-state" aria-live="polite" statuses={statuses} />
       {detail.tally && <Figures tally={detail.tally} />}
-      <Facts detail={detail} />
-      <EmailCard walk={detail} waiting={walk.emailWaiting} />
-
       <Capped title="Findings" items={[...detail.findings].sort(bySeverity)}>
         {(finding) => <FindingRow finding={finding} showUnit />}
       </Capped>
       <Capped title="Failed items" items={failed}>
         {(row) => <AnswerCard row={row} detail={detail} photos={photos} />}
       </Capped>
+      <SectionTitle>Walk and report</SectionTitle>
+      <Facts detail={detail} />
+      <EmailCard walk={detail} waiting={walk.emailWaiting} />
       {photos.length > 0 && <SectionTitle>Photos</SectionTitle>}
       <PhotoStrip photos={photos} />
       {notes.length > 0 && <SectionTitle>Notes</SectionTitle>}
