@@ -1,3 +1,4 @@
+// The reply fuzzer, at length.
 import { fuzzReplies } from "./testing/reply-fuzz";
 
 fuzzReplies(20_000);

@@ -1,3 +1,4 @@
+// The reply fuzzer, briefly.
 import { fuzzReplies } from "./testing/reply-fuzz";
 
 fuzzReplies(300);

@@ -1,3 +1,4 @@
+// Money, days and text as an FMS sends them.
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { cents, day, text } from "./values";

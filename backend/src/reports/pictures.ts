@@ -23,11 +23,14 @@ const sideFor = (bytes: number) =>
   Math.min(FULL_SIDE, Math.floor(Math.sqrt(bytes / BYTES_PER_PIXEL / 0.75)));
 
 const CORRUPT = "is corrupt and could not be read";
-/** This many originals wait in memory, to be shrunk while the pages are being drawn. */
-const LAST_BATCH = 24;
+/** This much of the originals waits in memory, to be shrunk while the pages are being drawn. */
+const WAITING_BYTES = 64_000_000;
 
 const open = (original: Buffer) =>
   sharp(original, { autoOrient: true, limitInputPixels: LIMITS.photoPixels, failOn: "error" });
+
+/** Upright, and from the header alone. */
+const shapeOf = async (original: Buffer) => (await open(original).metadata()).autoOrient;
 
 async function shrink(original: Buffer, side: number, allowance: number): Promise<Buffer> {
   const jpeg = await open(original)
@@ -39,7 +42,7 @@ async function shrink(original: Buffer, side: number, allowance: number): Promis
   return shrink(original, Math.floor(side * 0.95 * Math.sqrt(allowance / jpeg.length)), allowance);
 }
 
-const inFours = <Item, Result>(items: Item[], work: (item: Item) => Promise<Result>) =>
+const inFours = <Item>(items: Item[], work: (item: Item) => Promise<unknown>) =>
   pMap(items, work, { concurrency: 4 });
 
 /**
@@ -56,26 +59,22 @@ export async function preparePictures(photos: Photo[], read: ReadFile) {
   );
   const jpegs: Jpegs = new Map();
 
-  /** Reads the photo's header, and gives the work that is left. */
-  async function begin({ id, remoteKey }: Photo) {
+  const waiting: (() => Promise<unknown>)[] = [];
+  let bytesRead = 0;
+  await inFours(shown, async ({ id, remoteKey }) => {
     const original = remoteKey ? await read(remoteKey) : null;
-    const header =
-      original?.length &&
-      (await open(original)
-        .metadata()
-        .catch(() => null));
-    const fault = original ? CORRUPT : "is missing from storage";
-    pictures.set(id, header ? { id, ...header.autoOrient } : fault);
-    return async () => {
-      if (!original || !header) return;
-      await shrink(original, side, allowance).then(
+    if (!original) return pictures.set(id, "is missing from storage");
+    const shape = await shapeOf(original).catch(() => null);
+    if (!shape) return pictures.set(id, CORRUPT);
+    pictures.set(id, { id, ...shape });
+    const finish = () =>
+      shrink(original, side, allowance).then(
         (jpeg) => jpegs.set(id, jpeg),
         () => pictures.set(id, CORRUPT),
       );
-    };
-  }
-  await inFours(shown.slice(0, -LAST_BATCH), async (photo) => (await begin(photo))());
-  const waiting = await inFours(shown.slice(-LAST_BATCH), begin);
+    bytesRead += original.length;
+    return bytesRead > WAITING_BYTES ? finish() : waiting.push(finish);
+  });
 
   const reduction = `The ${plural(stored.length, "photo")} were reduced to ${side} pixels or fewer to fit in an email. The originals are in the app.`;
   return {

@@ -1,3 +1,4 @@
+// Tasks between our database and a simulated fmsB, both ways.
 import type { Task } from "@walkthrough/core";
 import { eq } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, expect, it } from "vitest";

@@ -1,3 +1,4 @@
+// Refreshing our copy of the units from an FMS that behaves, and from one that doesn't.
 import { unitSchema } from "@walkthrough/core";
 import { sql } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, describe, expect, it } from "vitest";

@@ -1,3 +1,4 @@
+// The simulators themselves, with no adapter in between.
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";

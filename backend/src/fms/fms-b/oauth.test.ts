@@ -1,3 +1,4 @@
+// Our signing, against the example in the OAuth 1.0 specification.
 import { expect, it } from "vitest";
 import { oauthSigner } from "./oauth";
 
