@@ -17,8 +17,18 @@ function findChromium(): string {
   );
 }
 
-export const launchChromium = (): Promise<Browser> =>
-  chromium.launch({
-    executablePath: process.env.CHROME_PATH ?? findChromium(),
-    args: ["--disable-gpu", "--disable-quic", "--use-fake-device-for-media-stream"],
-  });
+const launchOptions = () => ({
+  executablePath: process.env.CHROME_PATH ?? findChromium(),
+  args: ["--disable-gpu", "--disable-quic", "--use-fake-device-for-media-stream"],
+});
+
+export const launchChromium = (): Promise<Browser> => chromium.launch(launchOptions());
+
+/**
+ * A browser that keeps its storage in `folder`, as a person's does, and ends with its one context.
+ * An ordinary context is a private window, where SQLite's file is memory in another process.
+ */
+export const chromiumWithProfile = (folder: string): Pick<Browser, "newContext"> => ({
+  newContext: (options) =>
+    chromium.launchPersistentContext(folder, { ...launchOptions(), ...options }),
+});

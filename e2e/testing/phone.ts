@@ -36,7 +36,11 @@ export class Phone {
     });
   }
 
-  static async open(browser: Browser, url: string, options: PhoneOptions = {}): Promise<Phone> {
+  static async open(
+    browser: Pick<Browser, "newContext">,
+    url: string,
+    options: PhoneOptions = {},
+  ): Promise<Phone> {
     const { login, facility = "north", width = 390, camera = true, prepare } = options;
     const context = await browser.newContext({
       viewport: { width, height: 844 },

@@ -32,38 +32,43 @@ export function searchFor(search: string) {
   };
 }
 
-const searchTexts = new WeakMap<Unit, string>();
+const searchTexts = new WeakMap<readonly Unit[], string[]>();
 
-function searchTextOf(unit: Unit): string {
-  let text = searchTexts.get(unit);
-  if (text === undefined) {
-    text = simplify(`|${unit.number}|${unit.tenantName ?? ""}`);
-    searchTexts.set(unit, text);
-  }
-  return text;
+/** Simplifying the whole list as one text is many times as fast as a unit at a time. */
+function searchTextsOf(units: readonly Unit[]): string[] {
+  const known = searchTexts.get(units);
+  if (known) return known;
+  const whole = units.map((unit) => `|${unit.number}|${unit.tenantName ?? ""}`).join("\0");
+  const texts = simplify(whole).split("\0");
+  searchTexts.set(units, texts);
+  return texts;
+}
+
+function searchUnits<Row extends Unit>(units: readonly Row[], search: string): readonly Row[] {
+  const words = wordsOf(search);
+  if (!words.length) return units;
+
+  const texts = searchTextsOf(units);
+  const wholeNumber = `|${words.join("")}|`;
+  const exact: Row[] = [];
+  const partial: Row[] = [];
+  units.forEach((unit, index) => {
+    const text = texts[index] ?? "";
+    if (text.startsWith(wholeNumber)) exact.push(unit);
+    else if (words.every((word) => text.includes(word))) partial.push(unit);
+  });
+  return exact.concat(partial);
 }
 
 /** Keeps the given order, except that a unit whose number was typed in full comes first. */
 export function filterUnits<Row extends Unit>(units: readonly Row[], filter: UnitFilter): Row[] {
   const { search = "", statuses = [], sizes = [], buildings = [] } = filter;
-  const kept = units.filter(
+  return searchUnits(units, search).filter(
     (unit) =>
       (!statuses.length || statuses.some((status) => hasStatus(unit, status))) &&
       (!sizes.length || sizes.includes(unit.sizeLabel)) &&
       (!buildings.length || buildings.includes(unit.building ?? "")),
   );
-  const words = wordsOf(search);
-  if (!words.length) return kept;
-
-  const wholeNumber = `|${words.join("")}|`;
-  const exact: Row[] = [];
-  const partial: Row[] = [];
-  for (const unit of kept) {
-    const text = searchTextOf(unit);
-    if (text.startsWith(wholeNumber)) exact.push(unit);
-    else if (words.every((word) => text.includes(word))) partial.push(unit);
-  }
-  return exact.concat(partial);
 }
 
 const distinct = (labels: (string | null)[]) =>

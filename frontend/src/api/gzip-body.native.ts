@@ -2,4 +2,4 @@
 // left to: given bytes instead, Android sends them and drops the header.
 import type * as compressed from "./gzip-body";
 
-export const gzipBody: typeof compressed.gzipBody = (json) => json;
+export const gzipBody: typeof compressed.gzipBody = async (json) => json;

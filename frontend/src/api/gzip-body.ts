@@ -1,5 +1,6 @@
 // A request body to go under `Content-Encoding: gzip`, from a browser or from Node.
-import { gzipSync, strToU8 } from "fflate";
 
-export const gzipBody = (json: string): ArrayBuffer | string =>
-  gzipSync(strToU8(json)).slice().buffer;
+export function gzipBody(json: string): Promise<ArrayBuffer | string> {
+  const packed = new Blob([json]).stream().pipeThrough(new CompressionStream("gzip"));
+  return new Response(packed).arrayBuffer();
+}

@@ -17,11 +17,11 @@ function ours<Reply>({ data }: AxiosResponse, field: string): Reply {
   return data as Reply;
 }
 
-function compressed(body: object): AxiosRequestConfig {
+async function compressed(body: object): Promise<AxiosRequestConfig> {
   const json = JSON.stringify(body);
   if (json.length < GZIP_FROM_LENGTH) return { data: body };
   return {
-    data: gzipBody(json),
+    data: await gzipBody(json),
     headers: { "Content-Type": "application/json", "Content-Encoding": "gzip" },
   };
 }
@@ -60,7 +60,7 @@ export function createHttpApi(settings: CreateAxiosDefaults, token: string | nul
       const { data } = await client.request({
         method: "POST",
         url: "/sync",
-        ...compressed({ commands, sentAt }),
+        ...(await compressed({ commands, sentAt })),
       });
       const reply = syncReplySchema.safeParse(data);
       if (!reply.success) throw new ApiError("offline");

@@ -1,7 +1,7 @@
 // Icons, bare or in a tinted circle. They decorate a word, so screen readers skip them.
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { StyleSheet, View } from "react-native";
-import { radius, usePalette, type Tone } from "@/theme";
+import { StyleSheet, Text, View } from "react-native";
+import { radius, useInks, useTints, type Tone } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -11,27 +11,30 @@ interface Props {
   tone?: Tone;
 }
 
+/** The library's own component asks at every mount whether its font has loaded. Ours has. */
 export function Icon({ name, size = 20, tone, color }: Props & { color?: string }) {
-  const palette = usePalette();
-  const ink = color ?? (tone ? palette.tones[tone].ink : palette.muted);
-  return <Ionicons name={name} size={size} color={ink} aria-hidden />;
+  const ink = useInks()[tone ?? "muted"];
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, color ? { color } : ink, { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 export function RoundIcon({ name, size = 40, tone = "accent" }: Props) {
-  const { fill, border } = usePalette().tones[tone];
   return (
-    <View
-      style={[
-        styles.circle,
-        { width: size, height: size, backgroundColor: fill, borderColor: border },
-      ]}
-    >
+    <View style={[styles.circle, useTints()[tone], { width: size, height: size }]}>
       <Icon name={name} size={size / 2} tone={tone} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" },
   circle: {
     alignItems: "center",
     justifyContent: "center",

@@ -9,7 +9,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = "sm", grow, style, ...rest }: Props) {
-  return <View {...rest} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }) {
@@ -20,6 +20,10 @@ export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }) {
 export function ListGap() {
   return <View style={styles.gap} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -1,6 +1,6 @@
 // A state in a word and a colour.
 import { StyleSheet, View } from "react-native";
-import { radius, space, usePalette, type Tone } from "@/theme";
+import { radius, space, useTints, type Tone } from "@/theme";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
@@ -11,11 +11,11 @@ export interface Status {
 }
 
 export function StatusCapsule({ label, tone, icon }: Status) {
-  const { fill, border } = usePalette().tones[tone];
+  const tint = useTints()[tone];
   // The outer row keeps the capsule at its own size in a column and centred in a row.
   return (
     <View style={styles.holder}>
-      <View style={[styles.capsule, { backgroundColor: fill, borderColor: border }]}>
+      <View style={[styles.capsule, tint]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="label" tone={tone}>
           {label}

@@ -1,7 +1,7 @@
 // All text in the app: one of the theme's styles, in the palette's colours.
 import { use } from "react";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
-import { textStyles, usePalette, type Tone } from "@/theme";
+import { textStyles, useInks, type Tone } from "@/theme";
 import { TextScaleLimit } from "./pinned";
 
 interface Props extends TextProps {
@@ -28,14 +28,12 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const palette = usePalette();
-  const plain = muted ? palette.muted : palette.text;
-  const color = tone ? palette.tones[tone].ink : plain;
+  const ink = useInks()[tone ?? (muted ? "muted" : "text")];
   return (
     <NativeText
       maxFontSizeMultiplier={use(TextScaleLimit) ?? SCALE_LIMITS[variant]}
       {...rest}
-      style={[styles[variant], styles.wraps, centered && styles.centered, { color }, style]}
+      style={[styles[variant], styles.wraps, centered && styles.centered, ink, style]}
     />
   );
 }

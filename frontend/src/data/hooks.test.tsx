@@ -148,6 +148,6 @@ it("shows and uploads a photo after an update has moved its folder (expo/expo#32
   folder.mockRestore();
 });
 
-it("leaves a batch as text, since Android drops the gzip header from any other body", () => {
-  expect(gzipBody("{}")).toBe("{}");
+it("leaves a batch as text, since Android drops the gzip header from any other body", async () => {
+  expect(await gzipBody("{}")).toBe("{}");
 });

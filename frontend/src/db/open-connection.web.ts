@@ -1,7 +1,7 @@
 // Opens SQLite in a browser. A second tab is turned away before it tries, because expo-sqlite
 // can't open the file again once it has failed to.
-import { openDatabaseAsync } from "expo-sqlite";
 import { DATABASE_NAME, OpenElsewhere } from "./connection";
+import { openExpoConnection } from "./expo-connection";
 import type * as native from "./open-connection";
 
 /** Long enough for the page that this one replaces in a reload to let go. */
@@ -24,7 +24,7 @@ export const openConnection: typeof native.openConnection = async () => {
   }
   if (!claimed) await claimForThisTab();
   claimed = true;
-  const connection = await openDatabaseAsync(DATABASE_NAME);
+  const connection = await openExpoConnection();
   // A browser has no shared memory for the write-ahead log, which one sole user can do without.
   await connection.execAsync("PRAGMA locking_mode = EXCLUSIVE");
   return connection;

@@ -3,10 +3,7 @@ import {
   closesByCheck,
   FINDING_TITLES,
   UNIT_STATUS_NAMES,
-  type DoorPrompt,
   type ExpectedLock,
-  type Finding,
-  type Unit,
   type UnitCheck,
 } from "@walkthrough/core";
 import { memo } from "react";
@@ -16,6 +13,7 @@ import { SEVERITY_LOOKS } from "@/findings/severity";
 import { useSteadyCallback } from "@/hooks/use-steady-callback";
 import { size, space, type Tone } from "@/theme";
 import { checkStatus, doorName } from "./door-words";
+import type { Door } from "./use-door";
 import { useShortWindow } from "./use-short-window";
 
 const MOST_LARGE_CHARACTERS = 6;
@@ -31,16 +29,13 @@ const REMOVAL_LOOK = { icon: "alert-circle", tone: "danger" } as const;
 const GONE_LOOK = { icon: "help-circle", tone: "violet" } as const;
 
 interface Props {
-  /** Missing, with `prompt`, for a unit that has left the FMS since the walk began. */
-  unit: Unit | undefined;
-  prompt: DoorPrompt | undefined;
+  door: Door;
   check: UnitCheck | undefined;
-  findings: Finding[];
-  ahead: (Unit | undefined)[];
   onDetails: () => void;
 }
 
-export function DoorCard({ unit, prompt, check, findings, ahead, ...on }: Props) {
+export function DoorCard({ door, check, ...on }: Props) {
+  const { unit, prompt, findings, ahead } = door;
   const onDetails = useSteadyCallback(on.onDetails);
   const short = useShortWindow();
   const name = doorName(unit);

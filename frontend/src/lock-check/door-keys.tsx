@@ -1,13 +1,14 @@
 // The lock check's keypad. Every key keeps its place at every door, so a thumb can learn it.
-import { SIGHT_NAMES, type DoorPrompt, type Sight } from "@walkthrough/core";
+import { SIGHT_NAMES, type Sight } from "@walkthrough/core";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Column, Icon, Row, Text, Touchable, type IconName } from "@/components";
 import type { Action } from "@/components/banner";
-import type { UnitView } from "@/data";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { radius, size, usePalette, type Tone } from "@/theme";
+import { useOpenWalk } from "@/walks/open-walk";
 import { RemovalButton } from "./removal-button";
+import { useDoor } from "./use-door";
 
 type KeyName = Sight | "skip" | "jump";
 
@@ -32,23 +33,20 @@ const KEYPAD: { name: KeyName; icon: IconName; tone?: Tone }[][] = [
 ];
 
 interface Props {
-  walkId: string;
-  unit: UnitView | undefined;
-  prompt: DoorPrompt | undefined;
-  /** Given at the end of the route, where it takes the place of "As expected". */
-  onward: Action | undefined;
-  /** With no sight, a plain "Mark checked". */
-  onSight: (seen: Sight | undefined) => Promise<void>;
-  onSkip: () => void;
+  /** Takes the place of "As expected" at the end of the route. */
+  onward: Action;
   onJump: () => void;
 }
 
-export function DoorKeys({ walkId, unit, prompt, onward, onSight, onSkip, onJump }: Props) {
+export function DoorKeys({ onJump, ...props }: Props) {
+  const walkId = useOpenWalk().walk.id;
+  const { unitId, unit, prompt, record, skip } = useDoor();
+  const onward = unitId ? undefined : props.onward;
   const { tap, settling } = useSingleTap((key: KeyName | "main") => {
-    if (key === "skip") return onSkip();
+    if (key === "skip") return skip();
     if (key === "jump") return onJump();
-    if (key !== "main") return onSight(key);
-    return onward ? onward.onPress() : onSight(prompt?.expected);
+    if (key !== "main") return record(key);
+    return onward ? onward.onPress() : record(prompt?.expected);
   });
   const expected = prompt?.removalReason ? undefined : prompt?.expected;
   return (

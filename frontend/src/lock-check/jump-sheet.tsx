@@ -9,23 +9,19 @@ import {
   standingCheck,
   type Heading,
   type Unit,
-  type Walk,
 } from "@walkthrough/core";
 import { useMemo, useState } from "react";
 import { Button, Chip, ChipRow, EmptyState, ListRow, Row, SearchField, Sheet } from "@/components";
 import { useUnitsById } from "@/data";
 import { CardList } from "@/lists/card-list";
+import { useOpenWalk } from "@/walks/open-walk";
 import { buildingName, checkStatus } from "./door-words";
 import { ExtraDoorSheet } from "./extra-door-sheet";
 
-interface Props {
-  walk: Walk;
-  heading: Heading;
-  onHeading: (heading: Heading) => void;
-  onClose: () => void;
-}
-
-export function JumpSheet({ walk, heading, onHeading, onClose }: Props) {
+export function JumpSheet({ onClose }: { onClose: () => void }) {
+  const { walk, place, moveTo } = useOpenWalk();
+  const { heading } = place;
+  const onHeading = (next: Heading) => moveTo({ heading: next });
   const units = useUnitsById();
   const [search, setSearch] = useState("");
   const [uncheckedOnly, setUncheckedOnly] = useState(true);

@@ -1,3 +1,10 @@
 // The look of the app: its tokens and the hooks that follow the chosen palette.
-export { ThemeProvider, themedStyles, usePalette, usePaletteChoice } from "./theme";
+export {
+  ThemeProvider,
+  themedStyles,
+  useInks,
+  usePalette,
+  usePaletteChoice,
+  useTints,
+} from "./theme";
 export { fonts, radius, size, space, textStyles, type PaletteName, type Tone } from "./tokens";

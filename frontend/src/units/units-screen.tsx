@@ -35,10 +35,11 @@ export function UnitsScreen({ walkId, status }: { walkId?: string; status?: Unit
   // Only while the filter is on: this tab stays mounted under a walk, whose every tap changes it.
   const walk = useWalk((choices.unchecked && openWalkId) || "")?.walk;
 
-  const shown = useMemo(
-    () => filterUnits(walk ? uncheckedIn(walk, units) : units, { ...choices, search }),
-    [units, walk, choices, search],
+  const matching = useMemo(
+    () => filterUnits(units, { ...choices, search }),
+    [units, choices, search],
   );
+  const shown = useMemo(() => (walk ? uncheckedIn(walk, matching) : matching), [walk, matching]);
 
   function clear() {
     setChoices(NO_CHOICES);

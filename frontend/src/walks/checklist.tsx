@@ -1,21 +1,15 @@
 // A walk's checklist. The current item is open, and the answers for it lie under the thumb.
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import {
-  nextUnanswered,
-  type ChecklistRow,
-  type ItemNeed,
-  type Result,
-  type Walk,
-} from "@walkthrough/core";
+import { nextUnanswered, type ChecklistRow, type ItemNeed, type Result } from "@walkthrough/core";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Screen } from "@/components";
 import type { Action } from "@/components/banner";
-import type { useSubmit } from "@/data";
 import { haptics } from "@/device/haptics";
 import { useSteadyCallback } from "@/hooks/use-steady-callback";
 import { useShortWindow } from "@/lock-check/use-short-window";
 import { AnswerBar } from "./answer-bar";
 import { ChecklistItem } from "./checklist-item";
+import { useOpenWalk } from "./open-walk";
 
 /** How much of the list stays above the current item: a glimpse of the one just answered. */
 const GLIMPSE = 64;
@@ -24,7 +18,6 @@ const BUZZES = { pass: haptics.pass, fail: haptics.fail, na: haptics.tap };
 
 interface Props {
   header: ReactNode;
-  walk: Walk;
   rows: ChecklistRow[];
   current: ChecklistRow;
   needs: ReadonlyMap<string, ItemNeed>;
@@ -34,13 +27,11 @@ interface Props {
   blocked: boolean;
   /** Where to go once every item is answered. */
   onward: Action;
-  save: ReturnType<typeof useSubmit>;
-  onGoTo: (itemId: string) => void;
 }
 
-export function Checklist(props: Props) {
-  const { header, walk, rows, current, needs, blockedTries, blocked, onward, save } = props;
-  const goTo = useSteadyCallback(props.onGoTo);
+export function Checklist({ header, rows, current, needs, blockedTries, blocked, onward }: Props) {
+  const { walk, moveTo, save } = useOpenWalk();
+  const goTo = useSteadyCallback((itemId: string) => moveTo({ itemId }));
   const list = useRef<FlashListRef<ChecklistRow>>(null);
   const [laidOut, setLaidOut] = useState(false);
   const index = rows.indexOf(current);

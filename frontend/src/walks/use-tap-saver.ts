@@ -4,11 +4,13 @@ import { reasonOf } from "@/capture/reason";
 import { useSubmit } from "@/data";
 import { haptics } from "@/device/haptics";
 
+export type Save = ReturnType<typeof useSubmit>;
+
 export function useTapSaver() {
   const submit = useSubmit();
   const [failure, setFailure] = useState<string>();
 
-  const save: typeof submit = async (type, data) => {
+  const save: Save = async (type, data) => {
     const outcome = await submit(type, data);
     if (!outcome.ok) {
       haptics.fail();

@@ -1,6 +1,5 @@
 // The top of a walk: progress and timer, the switch between checklist and doors, and Finish.
 import { findingCount, plural, type Tally } from "@walkthrough/core";
-import { memo } from "react";
 import {
   Button,
   Column,
@@ -10,7 +9,7 @@ import {
   Row,
   Segments,
 } from "@/components";
-import { useSteadyCallback } from "@/hooks/use-steady-callback";
+import { useOpenWalk } from "./open-walk";
 import type { Place } from "./place";
 import { outOf } from "./progress-words";
 import { WalkMenu } from "./walk-menu";
@@ -18,60 +17,61 @@ import { WalkTimer } from "./walk-timer";
 
 type View = Place["view"];
 
+const PART_NAMES: Record<View, string> = { checklist: "Checklist", doors: "Doors" };
+
+const progressOf = (tally: Tally, view: View) =>
+  view === "doors"
+    ? { done: tally.doorsChecked, total: tally.doors }
+    : { done: tally.answered, total: tally.items };
+
 interface Props {
   walkId: string;
-  startedAt: string;
   title: string;
-  tally: Tally;
-  view: View;
   saved: boolean;
-  onView: (view: View) => void;
   onFinish: () => void;
 }
 
-const PALETTE_BUTTON = <PaletteButton />;
-
-const segmentOf = (part: { view: View; name: string; done: number; total: number }) => ({
-  value: part.view,
-  name: part.name,
-  count: outOf(part.done, part.total),
-  testID: `walk-tab-${part.view}`,
-});
-
-export function WalkHeader({ walkId, startedAt, title, tally, view, saved, ...on }: Props) {
-  const onFinish = useSteadyCallback(on.onFinish);
-  const parts = [
-    { view: "checklist" as const, name: "Checklist", done: tally.answered, total: tally.items },
-    { view: "doors" as const, name: "Doors", done: tally.doorsChecked, total: tally.doors },
-  ].filter(({ total }) => total > 0);
-  const { name = "Walk", done = 0, total = 0 } = parts.find((part) => part.view === view) ?? {};
-  const state = view === "doors" ? plural(findingCount(tally), "finding") : "saved on device";
-  const subtitle = (
-    <>
-      {`${outOf(done, total)} · `}
-      <WalkTimer startedAt={startedAt} />
-      {` · ${saved ? state : "not saved"}`}
-    </>
-  );
+export function WalkHeader({ walkId, title, saved, onFinish }: Props) {
   return (
     <>
-      <DetailHeader title={title} subtitle={subtitle} action={PALETTE_BUTTON} />
-      <ProgressBar label={`${name} progress`} done={done} total={total} />
+      <DetailHeader title={title} subtitle={<Figures saved={saved} />} action={<PaletteButton />} />
+      <Progress />
       <Row>
         <Column grow>
-          <Segments parts={parts.map(segmentOf)} value={view} onChange={on.onView} />
+          <Parts />
         </Column>
-        <Exits walkId={walkId} onFinish={onFinish} />
+        <WalkMenu walkId={walkId} />
+        <Button kind="secondary" size="compact" label="Finish" onPress={onFinish} />
       </Row>
     </>
   );
 }
 
-const Exits = memo(function Exits({ walkId, onFinish }: Pick<Props, "walkId" | "onFinish">) {
+function Figures({ saved }: { saved: boolean }) {
+  const { walk, tally, place } = useOpenWalk();
+  const { done, total } = progressOf(tally, place.view);
+  const state = place.view === "doors" ? plural(findingCount(tally), "finding") : "saved on device";
   return (
     <>
-      <WalkMenu walkId={walkId} />
-      <Button kind="secondary" size="compact" label="Finish" onPress={onFinish} />
+      {`${outOf(done, total)} · `}
+      <WalkTimer startedAt={walk.startedAt} />
+      {` · ${saved ? state : "not saved"}`}
     </>
   );
-});
+}
+
+function Progress() {
+  const { tally, place } = useOpenWalk();
+  const label = `${PART_NAMES[place.view]} progress`;
+  return <ProgressBar label={label} {...progressOf(tally, place.view)} />;
+}
+
+function Parts() {
+  const { tally, place, moveTo } = useOpenWalk();
+  const parts = (["checklist", "doors"] as const).flatMap((view) => {
+    const { done, total } = progressOf(tally, view);
+    const part = { value: view, name: PART_NAMES[view], testID: `walk-tab-${view}` };
+    return total > 0 ? { ...part, count: outOf(done, total) } : [];
+  });
+  return <Segments parts={parts} value={place.view} onChange={(view) => moveTo({ view })} />;
+}

@@ -7,7 +7,7 @@ import {
   plural,
   tallyOf,
 } from "@walkthrough/core";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { NoteComposer } from "@/capture";
 import { useCameraDenied } from "@/capture/camera-denied";
 import { useUnsavedNotes, type NoteDraft } from "@/capture/note-drafts";
@@ -15,11 +15,13 @@ import { Banner } from "@/components";
 import { useUnit, type LiveWalk } from "@/data";
 import { haptics } from "@/device/haptics";
 import { useStayAwake } from "@/device/keep-awake";
+import { useSteadyCallback } from "@/hooks/use-steady-callback";
 import { buildingName } from "@/lock-check/door-words";
 import { LockCheck } from "@/lock-check/lock-check";
 import { Checklist } from "./checklist";
 import { FinishSheet } from "./finish-sheet";
-import { currentRow, usePlace } from "./place";
+import { OpenWalkContext } from "./open-walk";
+import { currentRow, usePlace, type Place } from "./place";
 import { useTapSaver } from "./use-tap-saver";
 import { WalkHeader } from "./walk-header";
 
@@ -41,70 +43,62 @@ export function WalkInProgress({ live }: { live: LiveWalk }) {
   const rows = checklistOf(walk);
   const row = place.view === "checklist" ? currentRow(rows, place) : undefined;
   const door = useUnit(row ? null : doorsAhead(walk, place.heading, 1)[0]);
+  const title = door?.building ? buildingName(door.building) : template.name;
   // The red lasts until the walker gets going again, so a stray tap on Finish doesn't stain the walk.
   if (needs.size < block.needs) setBlock({ ...block, needs: 0 });
   const blocked = block.needs > 0;
+  const toGo = row && blocked ? needs.size : 0;
 
-  function finish() {
+  const moveTo = useSteadyCallback((change: Partial<Place>) => setPlace({ ...place, ...change }));
+  const finish = useSteadyCallback(() => {
     const [unsaved] = unsavedNotes();
     if (unsaved) return setNote({ ...unsaved, notice: "Save or discard this note, then finish" });
     const itemId = firstInNeed(needs);
     if (!itemId) return setFinishing(true);
     haptics.fail();
-    setPlace({ ...place, view: "checklist", itemId });
+    moveTo({ view: "checklist", itemId });
     setBlock({ tries: block.tries + 1, needs: needs.size });
-  }
+  });
 
-  const switchTo = (view: typeof place.view) => setPlace({ ...place, view });
-  const toFinish = { label: "Review and finish", onPress: finish };
-  const toDoors = { label: "Go on to the doors", onPress: () => switchTo("doors") };
-  const toChecklist = { label: "Go on to the checklist", onPress: () => switchTo("checklist") };
+  const isOtherPartDone = row ? tally.doorsChecked >= tally.doors : needs.size === 0;
+  const otherPart = row ? "doors" : "checklist";
+  const onward = useMemo(
+    () =>
+      isOtherPartDone
+        ? { label: "Review and finish", onPress: finish }
+        : { label: `Go on to the ${otherPart}`, onPress: () => moveTo({ view: otherPart }) },
+    [isOtherPartDone, otherPart, finish, moveTo],
+  );
 
-  const header = (
-    <>
-      <WalkHeader
-        walkId={walk.id}
-        startedAt={walk.startedAt}
-        title={door?.building ? buildingName(door.building) : template.name}
-        tally={tally}
-        view={place.view}
-        saved={!failure}
-        onView={switchTo}
-        onFinish={finish}
-      />
-      {failure ? <Banner tone="danger" title="That tap was not saved" message={failure} /> : null}
-      {finishRefusal ? (
-        <Banner tone="danger" title="The server refused Finish" message={finishRefusal} />
-      ) : null}
-      {blocked && row && (
-        <Banner tone="danger" title={`Can't finish yet: ${plural(needs.size, "item")} to go`} />
-      )}
-    </>
+  const header = useMemo(
+    () => (
+      <>
+        <WalkHeader walkId={walk.id} title={title} saved={!failure} onFinish={finish} />
+        {failure ? <Banner tone="danger" title="That tap was not saved" message={failure} /> : null}
+        {finishRefusal ? (
+          <Banner tone="danger" title="The server refused Finish" message={finishRefusal} />
+        ) : null}
+        {toGo > 0 && (
+          <Banner tone="danger" title={`Can't finish yet: ${plural(toGo, "item")} to go`} />
+        )}
+      </>
+    ),
+    [walk.id, title, failure, finishRefusal, toGo, finish],
   );
   return (
-    <>
+    <OpenWalkContext value={{ walk, tally, place, moveTo, save }}>
       {row ? (
         <Checklist
           header={header}
-          walk={walk}
           rows={rows}
           current={row}
           needs={needs}
           blockedTries={block.tries}
           blocked={blocked}
-          onward={tally.doorsChecked < tally.doors ? toDoors : toFinish}
-          save={save}
-          onGoTo={(itemId) => setPlace({ ...place, itemId })}
+          onward={onward}
         />
       ) : (
-        <LockCheck
-          header={header}
-          walk={walk}
-          heading={place.heading}
-          onward={needs.size > 0 ? toChecklist : toFinish}
-          save={save}
-          onHeading={(heading) => setPlace({ ...place, heading })}
-        />
+        <LockCheck header={header} onward={onward} />
       )}
       {note && (
         <NoteComposer
@@ -117,6 +111,6 @@ export function WalkInProgress({ live }: { live: LiveWalk }) {
       {finishing && (
         <FinishSheet live={live} cameraDenied={cameraDenied} onClose={() => setFinishing(false)} />
       )}
-    </>
+    </OpenWalkContext>
   );
 }
