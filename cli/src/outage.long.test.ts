@@ -31,7 +31,7 @@ it("answers 503, and never hangs, when what it depends on crashes or falls silen
   await site.serve([], { DATABASE_URL: database.url });
   const traffic = await startTraffic(site);
   await expectDatabaseOutage(traffic, { fail: postgres.stop, mend: postgres.start });
-  await expectDatabaseOutage(traffic, silence(database));
   await expectMailOutage(traffic, silence(mail));
   await expectStorageOutage(traffic, silence(bucket));
+  await expectDatabaseOutage(traffic, silence(database));
 }, 900_000);

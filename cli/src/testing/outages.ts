@@ -20,7 +20,9 @@ interface Failure {
 
 async function expectRecovery(traffic: Traffic) {
   await vi.waitFor(() => traffic.api.get("/ready"), PATIENCE);
-  await traffic.sendWalk();
+  // A connection that the outage left dead may still cost a request.
+  const walk = traffic.newWalk();
+  await vi.waitFor(() => traffic.sendWalk(walk), PATIENCE);
   await traffic.expectEachWalkOnce();
 }
 
@@ -50,7 +52,7 @@ export async function expectStorageOutage(traffic: Traffic, { fail, mend }: Fail
   expect((await early.read()).report?.emailState).toBe("queued");
 
   await mend();
-  await late.upload();
+  await vi.waitFor(late.upload, PATIENCE);
   await expectRecovery(traffic);
 }
 
