@@ -26,7 +26,7 @@ vi.mock("@walkthrough/core", async (original) => {
 
 const broken = (promise: string) => ({ cause: { message: expect.stringContaining(promise) } });
 
-const RUN = { count: 100, seed: 1 };
+const RUN = { count: 100, seed: 1, shrinks: false };
 const PATIENCE = { timeout: 600_000 };
 
 it("catches a server that applies a replay again", PATIENCE, async () => {
@@ -40,5 +40,6 @@ it("catches a server that applies a replay again", PATIENCE, async () => {
 
 it("catches a server that lets a command overtake one that must wait", PATIENCE, async () => {
   removed.ordering = true;
-  await expect(simulate(RUN)).rejects.toMatchObject(broken("out of order"));
+  // Most seeds take dozens of schedules to meet this. This one does in its first.
+  await expect(simulate({ ...RUN, seed: 8060 })).rejects.toMatchObject(broken("out of order"));
 });

@@ -74,6 +74,7 @@ export async function createTestApp(options: Options = {}) {
 
   return {
     platform,
+    database,
     server,
     routes: backend.routes,
     fms,

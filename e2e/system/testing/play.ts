@@ -3,9 +3,10 @@ import { randomUUID } from "node:crypto";
 import { createHttpApi } from "@/api/http-api";
 import { retryPhotos } from "@/sync/actions/photos";
 import { DAY_MS, HOUR_MS } from "@/sync/device";
+import type { Engine } from "@/sync/engine/engine";
 import { idle } from "@/sync/testing/manual-clock";
 import { TestPhone } from "@/sync/testing/test-phone";
-import type { Company, FacilityId } from "./company";
+import type { Company } from "./company";
 import { Network } from "./network";
 import type { Mishap, Schedule } from "./schedule";
 import { Walker } from "./walker";
@@ -26,7 +27,7 @@ export class Play {
 
   constructor(
     readonly company: Company,
-    readonly facilityId: FacilityId,
+    readonly facilityId: string,
     private readonly photoBytes: BlobPart,
   ) {
     this.network = new Network(company, ({ url, data }) => {
@@ -77,6 +78,7 @@ export class Play {
       redirectQuery: () => new URLSearchParams({ code: subject, state: "state" }),
       photoBytes: this.photoBytes,
     });
+    phone.clock.shift(Number(this.company.now()) - Date.now());
     const walker = new Walker(phone, this.facilityId);
     this.walkers.set(index, walker);
     return walker;
@@ -114,13 +116,13 @@ export class Play {
     }
   }
 
-  private async syncEveryone(): Promise<void> {
+  private async everyone(act: (engine: Engine) => Promise<void>): Promise<void> {
     for (const [index, { phone }] of this.walkers) {
       // A token that has expired is only found out by using it.
       for (let tries = 0; tries < 3; tries++) {
         await this.ready(index);
         void retryPhotos(phone.store);
-        void phone.engine.syncNow();
+        void act(phone.engine);
         await phone.clock.advance(400);
         await this.network.flow();
         if (phone.session.engine && phone.status.connection === "live") break;
@@ -132,19 +134,15 @@ export class Play {
     const { company, network } = this;
     for (const { phone } of this.walkers.values()) phone.beforeStep = () => undefined;
     await network.flow();
-    await this.syncEveryone();
+    await this.everyone((engine) => engine.trySend());
     await network.deliverStrays();
 
     // Whatever fault is still armed gets its chance first.
     await company.runJobs();
-    company.fms.setFaults(company.connectionOf(this.facilityId), {
-      mode: "up",
-      nextWrite: "accept",
-    });
-    company.inbox.setDown(false);
+    company.mend(this.facilityId);
     await company.advance(3 * HOUR_MS);
     await company.runJobs();
-    await this.syncEveryone();
+    await this.everyone((engine) => engine.syncNow());
   }
 
   close(): void {

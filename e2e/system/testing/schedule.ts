@@ -1,6 +1,6 @@
 // A schedule: what people do and what goes wrong, step by step, as fast-check makes it up.
 import fc from "fast-check";
-import { FACILITIES } from "./company";
+import { SYSTEMS } from "./company";
 import { FATES } from "./network";
 import type { Habit } from "./walker";
 
@@ -49,17 +49,22 @@ const weighted = <Name extends string>(weights: Record<Name, number>) =>
 const phone = fc.constantFrom(0, 0, 0, 1, 2);
 const pick = fc.nat(1_023);
 
+/** Plain objects, so that a failure prints as its steps and nothing else. */
+const record = <Fields>(fields: { [Name in keyof Fields]: fc.Arbitrary<Fields[Name]> }) =>
+  fc.record(fields, { noNullPrototype: true });
+
 const step = fc.oneof(
-  { weight: 10, arbitrary: fc.record({ phone, pick, does: weighted(HABITS) }) },
-  { weight: 5, arbitrary: fc.record({ phone, pick, sends: fc.constantFrom(...FATES) }) },
-  { weight: 2, arbitrary: fc.record({ phone, flows: fc.integer({ min: 1, max: 12 }) }) },
-  { weight: 4, arbitrary: fc.record({ phone, pick, mishap: weighted(MISHAPS) }) },
+  { weight: 10, arbitrary: record({ phone, pick, does: weighted(HABITS) }) },
+  { weight: 5, arbitrary: record({ phone, pick, sends: fc.constantFrom(...FATES) }) },
+  { weight: 2, arbitrary: record({ phone, flows: fc.integer({ min: 1, max: 12 }) }) },
+  { weight: 4, arbitrary: record({ phone, pick, mishap: weighted(MISHAPS) }) },
 );
 
 export const schedules = fc.noBias(
-  fc.record({
-    facilityId: fc.constantFrom(...FACILITIES),
-    steps: fc.array(step, { minLength: 20, maxLength: 50 }),
+  record({
+    system: fc.noShrink(fc.constantFrom(...SYSTEMS)),
+    // A failure shrinks by losing steps. Making their numbers smaller would explain nothing.
+    steps: fc.array(fc.noShrink(step), { minLength: 1, maxLength: 70, size: "max" }),
   }),
 );
 

@@ -13,7 +13,6 @@ import { tasksOf } from "@/sync/views/tasks";
 import { unitsOf } from "@/sync/views/units";
 import { attentionOf } from "@/sync/views/unsent";
 import { foldedWalk, openWalksOf } from "@/sync/views/walks";
-import type { FacilityId } from "./company";
 
 const oneOf = <Item>(items: readonly Item[], pick: number) => items[pick % items.length];
 
@@ -27,7 +26,7 @@ export class Walker {
 
   constructor(
     readonly phone: TestPhone,
-    readonly facilityId: FacilityId,
+    readonly facilityId: string,
   ) {}
 
   private async save<Type extends CommandType>(type: Type, data: CommandInput<Type>) {
