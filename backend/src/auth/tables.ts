@@ -1,6 +1,7 @@
 // Sign-ins under way, and the sessions that they become. Our own secrets are stored only hashed.
 import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { instant, users } from "../platform/tables";
+import { instant } from "../platform/columns";
+import { users } from "../platform/tables";
 import type { Access } from "./claims";
 
 export const signInAttempts = pgTable("sign_in_attempts", {

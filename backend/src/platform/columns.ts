@@ -1,6 +1,9 @@
-// Column types that let a row be read as one of core's records, with nothing to convert.
+// Shared column types. Most let a row be read as one of core's records, with nothing to convert.
 import { getTableColumns, sql } from "drizzle-orm";
-import { bigint, customType, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
+import { bigint, customType, timestamp, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
+
+/** A moment that only the server reads, as a `Date`. */
+export const instant = () => timestamp({ withTimezone: true, mode: "date" });
 
 /** A moment, as the ISO 8601 text in UTC that records hold. */
 export const isoInstant = customType<{ data: string }>({

@@ -1,7 +1,5 @@
-// The people who have signed in, which every domain names, and the column type for a moment.
-import { pgTable, text, timestamp, unique, uuid, jsonb } from "drizzle-orm/pg-core";
-
-export const instant = () => timestamp({ withTimezone: true, mode: "date" });
+// The people who have signed in, which every domain names.
+import { pgTable, text, unique, uuid, jsonb } from "drizzle-orm/pg-core";
 
 export const users = pgTable(
   "users",

@@ -2,7 +2,7 @@
 import type { Delivery } from "@walkthrough/core";
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import type { Message } from "../platform/mail";
-import { instant } from "../platform/tables";
+import { instant } from "../platform/columns";
 
 /** Written along with the PDF, so that every recipient and every retry gets the same words. */
 export interface Letter extends Pick<Message, "subject" | "text" | "html"> {

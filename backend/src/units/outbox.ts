@@ -2,6 +2,7 @@
 import { eq, sql } from "drizzle-orm";
 import { FmsOutage, FmsRefusal } from "../fms/errors";
 import type { Fms } from "../fms/port";
+import { isAnyOf } from "../platform/bulk";
 import { MINUTE_MS } from "../platform/clock";
 import type { Site } from "../platform/facilities";
 import type { Platform } from "../platform/platform";
@@ -75,11 +76,8 @@ async function beginAttempt({ db, clock }: Platform, writeId: string): Promise<A
 
 /** The least-tried key goes first, so that a write that always fails holds up only its own key. */
 async function leastTriedFirst({ db }: Platform, writes: PendingWrite[]) {
-  const ids = sql.param(writes.map((write) => write.id));
-  const tried = await db
-    .select()
-    .from(fmsAttempts)
-    .where(sql`${fmsAttempts.writeId} = any(${ids}::text[])`);
+  const ids = writes.map((write) => write.id);
+  const tried = await db.select().from(fmsAttempts).where(isAnyOf(fmsAttempts.writeId, ids));
   const attempts = new Map(tried.map((row) => [row.writeId, row.count]));
   const failures = new Map<string, number>();
   for (const { id, key } of writes) {

@@ -1,7 +1,7 @@
 // Our copy of each facility's units, how fresh it is, and which writes we have tried to send.
 import type { UnitStatus } from "@walkthrough/core";
 import { boolean, date, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
-import { instant } from "../platform/tables";
+import { instant } from "../platform/columns";
 
 export const units = pgTable(
   "units",
