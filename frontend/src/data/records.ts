@@ -29,6 +29,10 @@ export function useUnitsStatus() {
   return useView((_, facilityId) => unitsStatusOf(engine, facilityId));
 }
 
+/** False until the facility's first download, when an empty list means nothing. */
+export const useIsDownloaded = () =>
+  useView((store, facilityId) => Boolean(store.site(facilityId)?.slots.get("fmsStatus")));
+
 function templatesOf(store: Store, facilityId: string): Template[] {
   const shelf = store.site(facilityId)?.templates;
   return store.derive(`templates ${facilityId}`, [shelf?.byId], () =>

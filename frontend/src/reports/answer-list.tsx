@@ -1,20 +1,12 @@
 // A finished walk's checklist in its own wording, each answer with its notes and photos.
-import {
-  checklistOf,
-  RESULT_NAMES,
-  type ChecklistRow,
-  type Result,
-  type WalkDetail,
-} from "@walkthrough/core";
+import { checklistOf, type ChecklistRow, type WalkDetail } from "@walkthrough/core";
 import { useMemo } from "react";
 import { NoteList, PhotoStrip } from "@/capture";
 import { Card, Column, Row, SectionTitle, StatusCapsule, Text } from "@/components";
 import type { PhotoView } from "@/data";
 import { MakeTaskButton } from "@/findings/make-task-button";
 import { CardList } from "@/lists";
-import type { Tone } from "@/theme";
-
-const RESULT_TONES: Record<Result, Tone> = { pass: "accent", fail: "danger", na: "neutral" };
+import { RESULT_LOOKS } from "@/walks/result-looks";
 
 interface Props {
   detail: WalkDetail;
@@ -51,7 +43,7 @@ export function AnswerCard({ row, detail, photos }: Props & { row: ChecklistRow 
           {followUpOf ? <Text variant="caption">Follow-up</Text> : null}
           <Text variant="strong">{text}</Text>
         </Column>
-        {result && <StatusCapsule label={RESULT_NAMES[result]} tone={RESULT_TONES[result]} />}
+        {result && <StatusCapsule {...RESULT_LOOKS[result]} />}
       </Row>
       <NoteList notes={detail.notes.filter(isAboutItem)} />
       <PhotoStrip photos={photos.filter(isAboutItem)} />

@@ -2,6 +2,7 @@
 import { formatDateTime, plural } from "@walkthrough/core";
 import { useState } from "react";
 import { GuardedScreen } from "@/access/guarded";
+import type { WalkFilter } from "@/api/api";
 import { EmptyState, ListHeader, ListRow, LoadingState, Screen, SplitView } from "@/components";
 import { useCompletedWalks, useFacility, type Paged, type WalkRow } from "@/data";
 import { useOneAtATime } from "@/forms/use-one-at-a-time";
@@ -9,7 +10,7 @@ import { CardList, NothingSelected, PageFooter, RefreshButton, useSelection } fr
 import { openTab } from "@/navigation/open-tab";
 import { CompletedWalkScreen } from "./completed-walk-screen";
 import { EMAIL_STATUSES, hasTrouble, outcomeOf, syncStatuses } from "./statuses";
-import { WalkFilters, type WalkFilter } from "./walk-filters";
+import { WalkFilters } from "./walk-filters";
 
 const TITLE = "Completed walks";
 

@@ -2,13 +2,10 @@
 import { addDays, check, day } from "@walkthrough/core";
 import { useState } from "react";
 import { z } from "zod";
+import type { WalkFilter } from "@/api/api";
 import { Button, ChoiceField, DateField, Sheet } from "@/components";
 
-/** Days are the facility's, and both ends count. */
-export interface DayRange {
-  from?: string;
-  to?: string;
-}
+type DayRange = Pick<WalkFilter, "from" | "to">;
 
 const rangeSchema = z
   .object({ from: day.optional(), to: day.optional() })

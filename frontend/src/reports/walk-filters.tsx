@@ -2,13 +2,10 @@
 import { formatDay } from "@walkthrough/core";
 import { useState } from "react";
 import { useFacilityTime } from "@/access/use-facility-time";
+import type { WalkFilter } from "@/api/api";
 import { Chip, ChipRow, ChoiceField, Sheet } from "@/components";
 import { useWalkers } from "@/data";
-import { DateSheet, periodName, type DayRange } from "./date-sheet";
-
-export interface WalkFilter extends DayRange {
-  walkerId?: string;
-}
+import { DateSheet, periodName } from "./date-sheet";
 
 interface Props {
   filter: WalkFilter;

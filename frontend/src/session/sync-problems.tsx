@@ -11,7 +11,6 @@ import {
   Row,
   SectionTitle,
   Text,
-  toast,
 } from "@/components";
 import {
   useAttention,
@@ -22,13 +21,14 @@ import {
   useSyncActions,
   type PhotoView,
 } from "@/data";
+import { toastRefusal } from "@/forms/toast-refusal";
 import { radius } from "@/theme";
 
 type Refused = ReturnType<typeof useAttention>[number];
 
 async function attempt(action: Promise<Checked<null>>) {
   const result = await action;
-  if (!result.ok) toast.error(result.errors.map(({ message }) => message).join(" "));
+  if (!result.ok) toastRefusal(result);
 }
 
 /** A time in the zone of the facility where it happened, which is named if it isn't this one. */

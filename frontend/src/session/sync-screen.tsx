@@ -1,6 +1,6 @@
 // What has been sent, what is waiting, and what needs a person.
-import { formatCount, formatRecent } from "@walkthrough/core";
-import { useState } from "react";
+import { formatCount } from "@walkthrough/core";
+import { useFacilityTime } from "@/access/use-facility-time";
 import {
   Banner,
   Button,
@@ -13,27 +13,22 @@ import {
   Text,
   ValueRow,
 } from "@/components";
-import { useFacility, useSyncActions, useSyncStatus } from "@/data";
+import { useSyncActions, useSyncStatus } from "@/data";
+import { useOneAtATime } from "@/forms/use-one-at-a-time";
 import { FailedPhotos, NeedsAttention } from "./sync-problems";
 import { CONNECTIONS } from "./sync-summary";
 
 export function SyncScreen() {
   const status = useSyncStatus();
-  const { timezone } = useFacility();
+  const { recent } = useFacilityTime();
   const { syncNow } = useSyncActions();
-  const [busy, setBusy] = useState(false);
-  const [openedAt] = useState(Date.now);
+  const { busy, run } = useOneAtATime();
   const { label, tone, icon, help } = CONNECTIONS[status.connection];
-
-  function sync() {
-    setBusy(true);
-    void syncNow().finally(() => setBusy(false));
-  }
 
   return (
     <Screen
       header={<DetailHeader title="Sync status" />}
-      footer={<Button label="Sync now" icon="sync" busy={busy} onPress={sync} />}
+      footer={<Button label="Sync now" icon="sync" busy={busy} onPress={() => run(syncNow)} />}
     >
       {status.lowStorage && (
         <Banner
@@ -58,9 +53,7 @@ export function SyncScreen() {
         <ValueRow label="Pending uploads" value={formatCount(status.pendingUploads)} />
         <ValueRow
           label="Last synced"
-          value={
-            status.lastSyncedAt ? formatRecent(status.lastSyncedAt, timezone, openedAt) : "Not yet"
-          }
+          value={status.lastSyncedAt ? recent(status.lastSyncedAt) : "Not yet"}
         />
       </Card>
       <NeedsAttention />

@@ -4,7 +4,7 @@ import { useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { GuardedScreen } from "@/access/guarded";
 import { useFacilityTime } from "@/access/use-facility-time";
-import { ChoiceField, DateField, DetailHeader, Screen, TextField, toast } from "@/components";
+import { ChoiceField, DateField, DetailHeader, Screen, Text, TextField, toast } from "@/components";
 import { useFacility, useTask } from "@/data";
 import { SaveButton } from "@/forms/save-button";
 import { useCommand } from "@/forms/use-command";
@@ -94,6 +94,9 @@ function TaskForm({ task, unitId, walkId }: Props) {
       <UnitPicker {...field("unitId")} />
       <DateField label="Due date" today={today} {...field("dueDate")} />
       <ChoiceField label="Priority" options={PRIORITY_OPTIONS} {...field("priority")} />
+      {task?.fmsTaskRef ? (
+        <Text variant="caption">Edits stay in the app. The FMS keeps its own copy.</Text>
+      ) : null}
     </Screen>
   );
 }

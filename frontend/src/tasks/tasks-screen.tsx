@@ -16,6 +16,7 @@ import {
 } from "@/components";
 import { useRefresh, useTasks } from "@/data";
 import { CardList, NothingSelected, RefreshButton, useSelection } from "@/lists";
+import { OnceDownloaded } from "@/units/data-source";
 import { TaskRow } from "./task-row";
 import { TaskScreen } from "./task-screen";
 
@@ -97,7 +98,11 @@ function Tasks() {
             renderItem={({ item }) => (
               <TaskRow task={item} selected={item.id === selectedId} onOpen={open} />
             )}
-            ListEmptyComponent={<EmptyState icon="checkbox-outline" {...EMPTY[group]} />}
+            ListEmptyComponent={
+              <OnceDownloaded things="tasks">
+                <EmptyState icon="checkbox-outline" {...EMPTY[group]} />
+              </OnceDownloaded>
+            }
           />
         </Screen>
       }

@@ -36,7 +36,7 @@ it("makes a task with a unit, a day from the calendar and a priority, then compl
   ]);
 });
 
-it("lists the overdue first, and a completion that the FMS refused with its reason", async () => {
+it("lists the soonest due first, and a completion that the FMS refused with its reason", async () => {
   const prepare = withTasks({ title: "Paint" }, { title: "Oil", dueDate: "2020-01-01" });
   const app = await renderApp({ url: "/tasks", prepare });
   await screen.findByText("2 open · 1 overdue");
@@ -52,6 +52,17 @@ it("lists the overdue first, and a completion that the FMS refused with its reas
   await tap("Back");
   await tap("Refused 1");
   await screen.findByText("The task is locked");
+});
+
+it("doesn't claim that there are no tasks before it has downloaded any", async () => {
+  const app = await renderApp({ signedIn: false });
+  app.server.intercept = ({ name, answer }) =>
+    name === "changes" ? new Promise(() => {}) : answer();
+  await tap("Sign in with SSO");
+  await tapText("Sample Storage North");
+  await tap("Tasks");
+  await screen.findByText("Downloading tasks…");
+  expect(screen.queryByText("No open tasks")).toBeNull();
 });
 
 it("asks before any way back drops an edit", async () => {

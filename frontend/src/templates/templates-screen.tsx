@@ -13,6 +13,7 @@ import {
 } from "@/components";
 import { useRefresh, useTemplates } from "@/data";
 import { CardList, NothingSelected, useSelection } from "@/lists";
+import { OnceDownloaded } from "@/units/data-source";
 import { describeTemplate } from "./describe";
 import { useTemplateDrafts, type Draft } from "./drafts";
 import { Still } from "./still";
@@ -85,7 +86,7 @@ function Templates() {
               data={rows}
               refresher={refresher}
               renderItem={renderRow}
-              ListEmptyComponent={empty}
+              ListEmptyComponent={<OnceDownloaded things="templates">{empty}</OnceDownloaded>}
             />
           </Screen>
         }

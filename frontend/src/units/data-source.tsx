@@ -1,6 +1,7 @@
 // Why the units may be out of date or missing: the FMS, our server, or the phone's own signal.
+import type { ReactNode } from "react";
 import { Banner, EmptyState, ErrorState, LoadingState } from "@/components";
-import { useRefresh, useUnitsStatus } from "@/data";
+import { useIsDownloaded, useRefresh, useUnitsStatus } from "@/data";
 import { useDataAge } from "./use-data-age";
 
 const TROUBLES = {
@@ -40,4 +41,15 @@ export function NoUnits() {
       action={{ label: "Check again", onPress: refresh }}
     />
   );
+}
+
+/** Holds back another list's empty state until the phone knows that the list is empty. */
+export function OnceDownloaded({ things, children }: { things: string; children: ReactNode }) {
+  const downloaded = useIsDownloaded();
+  const { refresh } = useRefresh();
+  const trouble = useTrouble();
+  if (downloaded) return children;
+  if (!trouble) return <LoadingState title={`Downloading ${things}…`} />;
+  const help = `This facility's ${things} haven't been downloaded yet.`;
+  return <ErrorState title={trouble.title} help={help} onRetry={refresh} />;
 }

@@ -14,6 +14,30 @@ it("combines a status filter with a search", async () => {
   expect(screen.queryByText("102")).toBeNull();
 });
 
+it("narrows by size and by building, and says when nothing is left", async () => {
+  await renderApp({ url: "/units" });
+  await tap("Size and building");
+  await tap("5×5");
+  await tap("Show units");
+  await screen.findByText(/^1 of 6/);
+  await tap("5×5");
+  await tap("B");
+  await tap("Show units");
+  await tap("Show all units");
+  await screen.findByText(/^6 of 6/);
+});
+
+it.each([
+  ["unavailable", /^Our server is down, data from /],
+  ["offline", /^No connection, data from /],
+] as const)("keeps the units while the server is %s, and says so", async (fault, banner) => {
+  const app = await renderApp({ url: "/units" });
+  app.server.set({ [fault]: true });
+  await tap("Refresh");
+  await screen.findByText(banner);
+  await screen.findByText(/^6 of 6/);
+});
+
 it("shows an overlock as waiting, then red with the FMS's reason", async () => {
   const app = await renderApp({ url: "/units" });
   await tapText("102");
