@@ -21,6 +21,6 @@ export default {
       ignoreDependencies: [/^@expo-google-fonts\//],
     },
     bench: { entry: ["suites/*.ts"] },
-    e2e: { entry: ["system/testing/shard.ts"], ignoreDependencies: ["axe-core"] },
+    e2e: { entry: ["system/testing/shard.ts"] },
   },
 } satisfies KnipConfig;

@@ -1,18 +1,16 @@
 // Makes the README's picture from the running demo: `npm run screenshots`.
 import { STARTER_TEMPLATES } from "@walkthrough/core";
-import sharp from "sharp";
 import { launchChromium } from "../e2e/testing/chromium";
 import { Phone } from "../e2e/testing/phone";
 import { startSite } from "../e2e/testing/site";
 import * as walk from "../e2e/testing/walk-steps";
-
-const [WIDTH, HEIGHT, GAP] = [390, 844, 16];
+import { sideBySide } from "./side-by-side";
 
 const site = await startSite({ doors: 1_200 });
 const browser = await launchChromium();
 try {
   for (const starter of STARTER_TEMPLATES.slice(0, 2)) await site.manager.addTemplate(starter);
-  const phone = await Phone.open(browser, site.url, { login: "manager", width: WIDTH });
+  const phone = await Phone.open(browser, site.url, { login: "manager" });
   const shoot = () => phone.page.screenshot({ animations: "disabled" });
   await phone.see(/1,200 doors/);
 
@@ -34,13 +32,7 @@ try {
   const home = await shoot();
   await phone.tap("Units", "tab");
   await phone.see(/1,200 of 1,200/);
-  const shots = [home, checklist, door, await shoot()];
-
-  const size = { width: shots.length * (WIDTH + GAP) + GAP, height: HEIGHT + 2 * GAP };
-  await sharp({ create: { ...size, channels: 3, background: "#2A2A32" } })
-    .composite(shots.map((input, at) => ({ input, top: GAP, left: GAP + at * (WIDTH + GAP) })))
-    .png({ palette: true })
-    .toFile("docs/images/screens.png");
+  await sideBySide([home, checklist, door, await shoot()], 4, "docs/images/screens.png");
 } finally {
   await browser.close();
   await site.close();

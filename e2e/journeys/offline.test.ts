@@ -1,8 +1,8 @@
 import { readFile } from "node:fs/promises";
-import { gunzipSync, gzipSync } from "node:zlib";
 import { readPdf } from "@walkthrough/backend/reports/testing/read-pdf";
 import { SERVICE_UNAVAILABLE, type WalkDetail } from "@walkthrough/core";
 import { beforeAll, expect, it } from "vitest";
+import { corruptPasses } from "../testing/corrupt";
 import { eventually, setUpJourneys } from "../testing/journey";
 import {
   answer,
@@ -84,12 +84,7 @@ it("acceptance 11: with auto-email on, a finished walk is sent, and Download giv
 
 it("acceptance 12: a request corrupted on its way shows the field's message, and Retry sends it", async () => {
   const phone = await walking("Corrupted walk", ["Gate opens", "Lights work"]);
-  await phone.context.route("**/api/sync", (route) => {
-    const zipped = route.request().headers()["content-encoding"] === "gzip";
-    const sent = route.request().postDataBuffer()!;
-    const body = String(zipped ? gunzipSync(sent) : sent).replace('"pass"', '"p@ss"');
-    return route.continue({ postData: zipped ? gzipSync(body) : body });
-  });
+  await corruptPasses(phone);
   const walkId = await startWalk(phone, "Corrupted walk");
   await answer(phone, "Pass");
   await phone.see("Result must be one of: pass, fail, na");

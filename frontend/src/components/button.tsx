@@ -1,5 +1,6 @@
 // Buttons: the capsule, the tall tinted action of a walk, and the round icon.
 import { ActivityIndicator } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { radius, size, space, themedStyles, usePalette, type Tone } from "@/theme";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -66,6 +67,7 @@ export function ActionButton(props: ActionProps) {
       style={[
         styles.content,
         styles.action,
+        useLargeText() && styles.stacked,
         compact ? styles.regular : styles.large,
         { backgroundColor: selected ? ink : fill, borderColor: border },
         style,
@@ -119,6 +121,7 @@ const useStyles = themedStyles(({ card, border, fieldBorder, tones }) => ({
     borderRadius: radius.lg,
     padding: space.xs,
   },
+  stacked: { flexDirection: "column", flexWrap: "nowrap" },
   round: {
     width: size.target,
     height: size.target,

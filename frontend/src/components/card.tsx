@@ -1,6 +1,7 @@
 // The card that holds nearly all content, the title over a group of them, and the figure card.
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { radius, space, themedStyles, usePalette, type Tone } from "@/theme";
 import { Column, Row } from "./layout";
 import { Text } from "./text";
@@ -51,13 +52,17 @@ interface FigureProps {
 export function FigureCard({ label, figure, caption, ...card }: FigureProps) {
   const styles = useStyles();
   return (
-    <Card {...card} tinted style={styles.figure}>
+    <Card {...card} tinted style={[styles.figure, useLargeText() && styles.fromTop]}>
       <Text variant="label" tone={card.tone}>
         {label}
       </Text>
       <Column gap="xs">
         <Text variant="figure">{figure}</Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
+        {caption ? (
+          <Text variant="caption" maxFontSizeMultiplier={1.5}>
+            {caption}
+          </Text>
+        ) : null}
       </Column>
     </Card>
   );
@@ -73,6 +78,7 @@ const useStyles = themedStyles(({ card, border }) => ({
     backgroundColor: card,
   },
   section: { justifyContent: "space-between", marginTop: space.md },
+  fromTop: { justifyContent: "flex-start" },
   figure: {
     flex: 1,
     alignSelf: "stretch",

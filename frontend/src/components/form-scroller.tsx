@@ -11,6 +11,7 @@ import {
 } from "react";
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent, type ViewProps } from "react-native";
 import { space } from "@/theme";
+import { PullToRefresh, type Refresher } from "./pull-to-refresh";
 
 const FocusedField = createContext<(field: View | null) => void>(() => {});
 
@@ -21,10 +22,11 @@ interface Props {
   ref?: Ref<ScrollView>;
   style?: ViewProps["style"];
   contentStyle: ViewProps["style"];
+  refresher?: Refresher;
   children: ReactNode;
 }
 
-export function FormScroller({ ref, style, contentStyle, children }: Props) {
+export function FormScroller({ ref, style, contentStyle, refresher, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focused = useRef<View>(null);
@@ -49,6 +51,7 @@ export function FormScroller({ ref, style, contentStyle, children }: Props) {
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       onLayout={reveal}
+      refreshControl={refresher && <PullToRefresh {...refresher} />}
       style={style}
       contentContainerStyle={styles.fill}
     >

@@ -27,7 +27,12 @@ export function Panel(props: PanelProps & { docked?: boolean; corner?: ReactNode
       keyboardVerticalOffset={docked ? -bottom : 0}
       style={styles.scrim}
     >
-      <View style={[docked ? styles.docked : styles.centered, { paddingTop: top + space.sm }]}>
+      <View
+        style={[
+          docked ? styles.docked : styles.centered,
+          { paddingTop: top + (docked ? space.sm : space.xl) },
+        ]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Column
           gap="md"

@@ -7,6 +7,7 @@ import { size, space } from "@/theme";
 import { FormScroller } from "./form-scroller";
 import { Ground } from "./ground";
 import { Pinned } from "./pinned";
+import type { Refresher } from "./pull-to-refresh";
 
 interface Props {
   header?: ReactNode;
@@ -14,11 +15,13 @@ interface Props {
   /** False for a body that scrolls by itself, such as a FlashList. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  refresher?: Refresher;
   children: ReactNode;
   testID?: string;
 }
 
-export function Screen({ header, footer, scroll = true, scrollRef, children, testID }: Props) {
+export function Screen(props: Props) {
+  const { header, footer, scroll = true, scrollRef, refresher, children, testID } = props;
   const { top, right, bottom, left } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
@@ -33,7 +36,11 @@ export function Screen({ header, footer, scroll = true, scrollRef, children, tes
         <View style={[styles.fill, safe]}>
           {header ? <Pinned style={[styles.column, styles.header]}>{header}</Pinned> : null}
           {scroll ? (
-            <FormScroller ref={scrollRef} contentStyle={[styles.column, styles.scrolled]}>
+            <FormScroller
+              ref={scrollRef}
+              refresher={refresher}
+              contentStyle={[styles.column, styles.scrolled]}
+            >
               {children}
             </FormScroller>
           ) : (

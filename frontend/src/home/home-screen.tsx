@@ -2,7 +2,7 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { Brand, Chip, Row, Screen, Text } from "@/components";
-import { useAccess, useFacility } from "@/data";
+import { useAccess, useFacility, useRefresh } from "@/data";
 import { useWide } from "@/hooks/use-wide";
 import { SyncCapsule } from "@/session/sync-capsule";
 import { FacilityRows } from "./facility-rows";
@@ -14,6 +14,7 @@ export function HomeScreen() {
   const { name } = useFacility();
   const mayWalk = useAccess("walk") === null;
   const wide = useWide();
+  const refresher = useRefresh();
   const header = (
     <>
       <Row wrap style={styles.top}>
@@ -24,7 +25,7 @@ export function HomeScreen() {
         ) : (
           <Brand />
         )}
-        <SyncCapsule />
+        {!wide && <SyncCapsule />}
       </Row>
       <Row>
         <Chip
@@ -37,7 +38,7 @@ export function HomeScreen() {
     </>
   );
   return (
-    <Screen header={header} testID="home-screen">
+    <Screen header={header} refresher={refresher} testID="home-screen">
       <HomeAlerts />
       <HomeFigures />
       {mayWalk && <HomeWalks />}

@@ -1,14 +1,9 @@
 // A virtual list of cards. Its rows are reused as it scrolls, so they must hold no state.
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
-import { Column, IconButton, ListGap } from "@/components";
-import { space, usePalette } from "@/theme";
-
-interface Refresher {
-  refreshing: boolean;
-  refresh: () => unknown;
-}
+import { StyleSheet } from "react-native";
+import { Column, IconButton, ListGap, PullToRefresh, type Refresher } from "@/components";
+import { space } from "@/theme";
 
 interface Props<Item> extends FlashListProps<Item> {
   header?: ReactNode;
@@ -28,7 +23,6 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
   const own = useRef<FlashListRef<Item>>(null);
   useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(ref, () => own.current);
   useEffect(() => own.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
-  const color = usePalette().tones.accent.ink;
   return (
     <FlashList
       ref={own}
@@ -39,15 +33,7 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
       maintainVisibleContentPosition={FROM_THE_TOP}
       contentContainerStyle={styles.content}
       tabIndex={0}
-      refreshControl={
-        refresher && (
-          <RefreshControl
-            refreshing={refresher.refreshing}
-            onRefresh={refresher.refresh}
-            tintColor={color}
-          />
-        )
-      }
+      refreshControl={refresher && <PullToRefresh {...refresher} />}
       {...list}
     />
   );

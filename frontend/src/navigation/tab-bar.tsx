@@ -4,14 +4,18 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Brand, Icon, Text, Touchable } from "@/components";
 import { radius, size, space, themedStyles } from "@/theme";
 import { openTab } from "./open-tab";
+import { RailFoot } from "./rail-foot";
 import { TABS, type Tab } from "./tabs";
 
 export function TabBar({ current, rail }: { current: Tab; rail: boolean }) {
   const styles = useStyles();
   const { top, bottom, left } = useSafeAreaInsets();
-  const safe = rail ? { paddingTop: top, paddingLeft: left } : { paddingBottom: bottom };
+  const safe = rail ? { paddingTop: top, paddingLeft: left } : undefined;
   return (
-    <View role="navigation" style={[rail ? styles.rail : styles.bar, safe]}>
+    <View
+      role="navigation"
+      style={[rail ? styles.rail : styles.bar, { paddingBottom: bottom }, safe]}
+    >
       {rail && (
         <View style={styles.brand}>
           <Brand />
@@ -35,7 +39,7 @@ export function TabBar({ current, rail }: { current: Tab; rail: boolean }) {
                 variant={rail ? "strong" : "small"}
                 muted
                 tone={tone}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
               >
                 {tab.label}
               </Text>
@@ -43,6 +47,7 @@ export function TabBar({ current, rail }: { current: Tab; rail: boolean }) {
           );
         })}
       </View>
+      {rail && <RailFoot />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ export type Tone = "accent" | "warning" | "danger" | "info" | "violet" | "neutra
 interface ToneColors {
   /** Text and icons, or the fill of a solid button. */
   ink: string;
-  /** The ink at 14% over a card. Opaque, so that a glow behind it can't lower the contrast. */
+  /** A tint of the ink over a card. Opaque, so that a glow behind it can't lower the contrast. */
   fill: string;
   border: string;
 }
@@ -66,7 +66,7 @@ const sunlight: Palette = {
   onInk: "#FFFFFF",
   tones: {
     accent: { ink: "#006B3A", fill: "#DBEAE3", border: "#006B3A99" },
-    warning: { ink: "#7A4A00", fill: "#ECE6DB", border: "#7A4A0099" },
+    warning: { ink: "#7A4A00", fill: "#FBEBCB", border: "#7A4A0099" },
     danger: { ink: "#B3001B", fill: "#F4DBDF", border: "#B3001B99" },
     info: { ink: "#00578A", fill: "#DBE7EF", border: "#00578A99" },
     violet: { ink: "#5B2BA8", fill: "#E8E1F3", border: "#5B2BA899" },

@@ -2,7 +2,15 @@
 import { FREQUENCIES, isDue, plural, unitsInScope, type Template } from "@walkthrough/core";
 import { router } from "expo-router";
 import { memo, useMemo } from "react";
-import { askToConfirm, Banner, ListRow, SectionTitle, StatusCapsule, toast } from "@/components";
+import {
+  askToConfirm,
+  Banner,
+  Button,
+  ListRow,
+  SectionTitle,
+  StatusCapsule,
+  toast,
+} from "@/components";
 import {
   useAccess,
   useFacility,
@@ -33,7 +41,6 @@ export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWa
   const finished = useRecentWalks();
   const submit = useSubmit();
   const now = useNow();
-  const setsUp = useAccess("manageTemplates") === null;
 
   const routes = useMemo(
     () =>
@@ -83,18 +90,7 @@ export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWa
   return (
     <>
       <SectionTitle>Start walk</SectionTitle>
-      {choices.length === 0 && (
-        <Banner
-          tone="neutral"
-          title="No checklists on this phone yet"
-          message={`They download when you are online. ${setsUp ? "Make one from a starter, or paste your own." : "A manager sets them up under Templates."}`}
-          action={
-            setsUp
-              ? { label: "Set one up", onPress: () => router.push("/template/new") }
-              : undefined
-          }
-        />
-      )}
+      {choices.length === 0 && <NoChecklists />}
       {choices.map((choice) => (
         <ListRow
           key={choice.template.id}
@@ -108,6 +104,26 @@ export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWa
     </>
   );
 });
+
+function NoChecklists() {
+  const setsUp = useAccess("manageTemplates") === null;
+  return (
+    <>
+      <Banner
+        tone="neutral"
+        title="No checklists on this phone yet"
+        message="They download when you are online. A manager sets them up under Templates."
+      />
+      {setsUp && (
+        <Button
+          icon="add"
+          label="Set up a checklist"
+          onPress={() => router.push("/template/new")}
+        />
+      )}
+    </>
+  );
+}
 
 const askToStartAnother = ({ name }: Template) =>
   askToConfirm({
