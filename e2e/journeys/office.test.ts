@@ -35,9 +35,9 @@ it("marks a unit checked from its page, and finds that in the completed walk and
   const downloading = phone.page.waitForEvent("download");
   await phone.tap("Download CSV");
   expect(await readFile(await (await downloading).path(), "utf8")).toContain(unit.number);
-  await phone.text(/^Answers$/).click();
+  await phone.tap("Answers", "tab");
   await phone.see("Gate opens");
-  await phone.tap("Doors", "radio");
+  await phone.tap("Doors", "tab");
   await phone.control("Search doors", "searchbox").fill(` ${unit.number.toLowerCase()}`);
   await phone.tap("Fine 1", "checkbox");
   await phone.see("Marked checked");
