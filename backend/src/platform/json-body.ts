@@ -4,7 +4,7 @@ import type { FastifyRequest } from "fastify";
 import { refuse } from "./errors";
 
 const DEEPEST = 32;
-/** A schema complains about every entry before it counts them, and millions would take minutes. */
+/** The millions of wrong entries that fit in a body would take ten seconds to judge. */
 const MOST_ENTRIES = 250_000;
 
 interface Reading {
