@@ -27,6 +27,10 @@ export async function troubleLeg(phone: Phone, stop: Stop) {
   await peeker(phone, stop)("Photo", "Camera access is off");
   await corruptPasses(phone);
   await walk.answer(phone, "Pass");
+  // Its toast slides over Back, and would take a tap that was meant for that.
+  const refusal = phone.text(/^Result must be/);
+  await refusal.waitFor();
+  await refusal.waitFor({ state: "detached" });
   await phone.tap("Back");
   await stop("Home, with trouble", /^Needs attention$/i);
   await phone.tap("Review");

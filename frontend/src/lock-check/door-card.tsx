@@ -3,7 +3,9 @@ import {
   closesByCheck,
   FINDING_TITLES,
   UNIT_STATUS_NAMES,
+  type DoorPrompt,
   type ExpectedLock,
+  type Finding,
   type UnitCheck,
 } from "@walkthrough/core";
 import { memo } from "react";
@@ -67,9 +69,7 @@ export function DoorCard({ door, check, ...on }: Props) {
           <Note
             key={finding.id}
             tone={SEVERITY_LOOKS[finding.severity].tone}
-            text={`Open finding: ${FINDING_TITLES[finding.kind]}. ${
-              closesByCheck(finding) ? "“As expected” closes it." : "Only a note closes it."
-            }`}
+            text={`Open finding: ${FINDING_TITLES[finding.kind]}.${howItCloses(finding, prompt)}`}
           />
         ))}
         {check && <Note text={`Earlier in this walk: ${checkStatus(check).label}`} />}
@@ -82,6 +82,12 @@ export function DoorCard({ door, check, ...on }: Props) {
       <Details onPress={onDetails} />
     </Card>
   );
+}
+
+function howItCloses(finding: Finding, prompt: DoorPrompt | undefined): string {
+  if (!closesByCheck(finding)) return " Only a note closes it.";
+  // A door whose overlock must come off has no such key yet.
+  return prompt?.removalReason ? "" : " “As expected” closes it.";
 }
 
 function Note({ text, tone }: { text: string; tone?: Tone }) {

@@ -4,6 +4,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Column, Icon, Row, Text, Touchable, type IconName } from "@/components";
 import type { Action } from "@/components/banner";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { radius, size, usePalette, type Tone } from "@/theme";
 import { useOpenWalk } from "@/walks/open-walk";
@@ -107,8 +108,8 @@ const Key = memo(function Key(
       onPress={() => onPress(name)}
       style={[styles.key, { backgroundColor: fill, borderColor: border }]}
     >
-      <Icon name={icon} size={22} tone={tone} />
-      <Text variant="control" tone={tone} centered maxFontSizeMultiplier={1.3}>
+      {!useLargeText() && <Icon name={icon} size={22} tone={tone} />}
+      <Text variant="control" tone={tone} centered>
         {LABELS[name]}
       </Text>
     </Touchable>

@@ -1,9 +1,10 @@
 // The lock check: one door at a time, and one tap for each door that is as expected.
 import { lastCheck, standingCheck, verdictOn } from "@walkthrough/core";
 import { memo, useEffect, useRef, useState, type ReactNode, type RefObject } from "react";
-import type { ScrollView } from "react-native";
-import { Screen } from "@/components";
+import { StyleSheet, type ScrollView } from "react-native";
+import { Pinned, Screen } from "@/components";
 import type { Action } from "@/components/banner";
+import { space } from "@/theme";
 import { useOpenWalk } from "@/walks/open-walk";
 import { DoorCard } from "./door-card";
 import { DoorKeys } from "./door-keys";
@@ -25,7 +26,10 @@ export const LockCheck = memo(function LockCheck({ header, onward }: Props) {
   const footer = <DoorKeys onward={onward} onJump={() => setJumping(true)} />;
   return (
     <Screen header={header} footer={footer} scrollRef={body} testID="walk-doors">
-      <Doors body={body} />
+      {/* The door must be read with no scrolling, however large the text. */}
+      <Pinned style={styles.doors}>
+        <Doors body={body} />
+      </Pinned>
       {jumping && <JumpSheet onClose={() => setJumping(false)} />}
     </Screen>
   );
@@ -64,3 +68,7 @@ function Doors({ body }: { body: RefObject<ScrollView | null> }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  doors: { gap: space.sm },
+});
