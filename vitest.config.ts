@@ -25,7 +25,7 @@ export default defineConfig({
       project("core", "core/**/*.test.ts"),
       project("backend", "{backend,sandbox,cli}/**/*.test.ts"),
       project("phone", "frontend/src/**/*.test.ts"),
-      project("system", "e2e/system/**/*.test.ts"),
+      project("system", "e2e/{system,upgrades}/**/*.test.ts"),
       project("journeys", "e2e/journeys/**/*.test.ts", 3 * MINUTE),
       project("long", `{core,backend,cli,e2e}/${LONG}`, 60 * MINUTE),
     ],

@@ -15,7 +15,8 @@ import { Provider } from "../auth/provider";
 import { openSession } from "../auth/sessions";
 import { createBackend } from "../backend";
 import { MINUTE_MS } from "../platform/clock";
-import type { Settings } from "../platform/config";
+import type { Config, Settings } from "../platform/config";
+import type { Db } from "../platform/database";
 import { parseConfig } from "../platform/load-config";
 import { createLog } from "../platform/log";
 import { testClient } from "./test-client";
@@ -29,6 +30,8 @@ interface Options {
   /** A running provider. Tests that don't sign in through one never contact it. */
   issuer?: string;
   configure?(settings: Settings): void;
+  /** Runs on the empty database, before the backend has it. */
+  beforeStart?(db: Db, config: Config): Promise<void>;
   workers?: boolean;
   webRoot?: string;
 }
@@ -55,6 +58,7 @@ export async function createTestApp(options: Options = {}) {
   options.configure?.(settings);
   const config = parseConfig(settings, demo.env);
   const database = await testDatabase(log);
+  await options.beforeStart?.(database.db, config);
   const backend = await createBackend(config, { clock, log, database, workers, webRoot });
   const { platform, server } = backend;
 
