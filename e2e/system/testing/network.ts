@@ -3,6 +3,8 @@
 import { gunzipSync } from "node:zlib";
 import type { Command, CommandResult } from "@walkthrough/core";
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
+import type { Api } from "@/api/api";
+import { createHttpApi } from "@/api/http-api";
 import { idle } from "@/sync/testing/manual-clock";
 import type { Company } from "./company";
 
@@ -48,6 +50,8 @@ export class Network {
   private readonly packets: Packet[] = [];
   /** Copies that are still on their way after the phone has stopped waiting. */
   private readonly strays: Packet["request"][] = [];
+  /** Batches that a phone has begun to send, and is still compressing on another thread. */
+  private packing = 0;
 
   constructor(
     private readonly company: Company,
@@ -55,7 +59,22 @@ export class Network {
     private readonly shortcut: (request: Packet["request"]) => Promise<object> | undefined,
   ) {}
 
-  readonly adapter: AxiosAdapter = (request) =>
+  readonly connect = (token: string | null): Api => {
+    const api = createHttpApi({ adapter: this.adapter }, token);
+    const sync: Api["sync"] = (...batch) => {
+      this.packing++;
+      return api.sync(...batch);
+    };
+    return { ...api, sync };
+  };
+
+  /** Waits until the phones can do no more without a reply or a timer. */
+  async rest(): Promise<void> {
+    do await idle();
+    while (this.packing > 0);
+  }
+
+  private readonly adapter: AxiosAdapter = (request) =>
     new Promise((resolve, reject) => {
       const end: Packet["end"] = (outcome) => {
         if (typeof outcome === "string") return reject(new AxiosError(outcome, outcome, request));
@@ -63,24 +82,26 @@ export class Network {
         if (request.validateStatus?.(outcome.status)) resolve(response);
         else reject(new AxiosError("Refused", "ERR_BAD_RESPONSE", request, null, response));
       };
+      if (request.url === "/sync") this.packing--;
       this.packets.push({ request, end });
     });
 
   /** Faults go for writes first, since those are where they can do harm. */
   async decide(pick: number, fate: Fate): Promise<void> {
+    await this.rest();
     const writes = this.packets.filter(({ request }) => request.method === "post");
     const choices = writes.length > 0 && pick % 4 > 0 ? writes : this.packets;
     const packet = choices[pick % choices.length];
     if (!packet) return;
     this.packets.splice(this.packets.indexOf(packet), 1);
     await this.carry(packet, fate, pick);
-    await idle();
+    await this.rest();
   }
 
   /** Delivers what is waiting, and what that leads to, up to `most` requests. */
   async flow(most = 1_000): Promise<void> {
-    await idle();
-    for (let packet; most-- > 0 && (packet = this.packets.shift()); await idle()) {
+    await this.rest();
+    for (let packet; most-- > 0 && (packet = this.packets.shift()); await this.rest()) {
       await this.carry(packet, "delivered", 0);
     }
   }

@@ -1,10 +1,8 @@
 // Plays one schedule on new phones, then mends every fault and lets everything come to rest.
 import { randomUUID } from "node:crypto";
-import { createHttpApi } from "@/api/http-api";
 import { retryPhotos } from "@/sync/actions/photos";
 import { DAY_MS, HOUR_MS } from "@/sync/device";
 import type { Engine } from "@/sync/engine/engine";
-import { idle } from "@/sync/testing/manual-clock";
 import { TestPhone } from "@/sync/testing/test-phone";
 import type { Company } from "./company";
 import { Network } from "./network";
@@ -52,7 +50,7 @@ export class Play {
       } else if (phone.isRunning && phone.session.engine) {
         // Not awaited: if the app is killed halfway, this never ends.
         void walker.habits[step.does](step.pick);
-        await idle();
+        await this.network.rest();
       }
     }
     await this.settle();
@@ -67,14 +65,14 @@ export class Play {
     void phone.session.signIn();
     await this.network.flow();
     if (phone.isRunning && phone.session.engine) void phone.store.chooseFacility(this.facilityId);
-    await idle();
+    await this.network.rest();
     return walker;
   }
 
   private async hire(index: number): Promise<Walker> {
     const subject = this.subjects[index >> 1]!;
     const phone = await TestPhone.create({
-      connect: (token) => createHttpApi({ adapter: this.network.adapter }, token),
+      connect: this.network.connect,
       redirectQuery: () => new URLSearchParams({ code: subject, state: "state" }),
       photoBytes: this.photoBytes,
     });
