@@ -1,5 +1,6 @@
 // This phone's walks as they happen, and any one walk in full.
 import type { WalkDetail } from "@walkthrough/core";
+import { dequal } from "dequal";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { failedWith } from "@/api/api";
 import { archiveWalk, downloadOf } from "@/sync/engine/online";
@@ -50,14 +51,17 @@ function useFetchedWalk(id: string) {
     const update = (change: (before: Fetched) => Fetched) => {
       if (latest.current === request) setFetched((last) => change(last?.id === id ? last : { id }));
     };
-    const kept = await store.site(facilityId)?.readArchived(id).catch(logFault);
-    if (kept) update((before) => ({ detail: kept, ...before }));
+    // Neither waits for the other: the disk may be busy, and the signal may be poor.
+    const kept = store.site(facilityId)?.readArchived(id).catch(logFault);
+    void kept?.then((detail) => detail && update((before) => ({ detail, ...before })));
     try {
       const detail = await link.call((api) => api.walk(id));
       update(() => ({ id, detail }));
-      if (latest.current === request) await archiveWalk(store, detail).catch(logFault);
+      const isNews = !dequal(await kept, detail);
+      if (isNews && latest.current === request) await archiveWalk(store, detail).catch(logFault);
     } catch (error) {
       const failure = failedWith(error, "refused") ? "not_found" : "offline";
+      await kept;
       update((before) => ({ ...before, failure }));
     }
   }, [store, link, facilityId, id]);
