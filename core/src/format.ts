@@ -12,3 +12,7 @@ export function formatMoney(cents: number): string {
   const fraction = String(size % 100).padStart(2, "0");
   return `${cents < 0 ? "-" : ""}$${formatCount(Math.floor(size / 100))}.${fraction}`;
 }
+
+/** A short code reads "Building B". A name that the FMS spells out stays as it is. */
+export const buildingName = (building: string): string =>
+  building.length <= 3 ? `Building ${building}` : building;

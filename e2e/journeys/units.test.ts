@@ -124,6 +124,21 @@ it("marks only the overlocked row after scrolling, and acts on the unit that it 
   expect(inFms(other).overlocked).toBe(false);
 });
 
+it("takes the Tab key down the list in the order shown, after its rows have been reused", async () => {
+  const phone = await openPhone({ login: "walker" });
+  await phone.tap("Units", "tab");
+  await phone.tap("Vacant", "checkbox");
+  await phone.tap("Vacant", "checkbox");
+  await phone.see(/^([\d,]+) of \1\b/);
+
+  const numbers = Array.from({ length: 8 }, (_, index) => `A${index + 1}`);
+  await phone.control(new RegExp(`^${numbers[0]} `)).focus();
+  for (const number of numbers) {
+    expect((await phone.page.locator(":focus").innerText()).split("\n")).toContain(number);
+    await phone.page.keyboard.press("Tab");
+  }
+});
+
 it("acceptance 9: a task needs a title, and completing one sets completedAt", async () => {
   const phone = await openPhone({ login: "walker" });
   await phone.tap("Tasks", "tab");

@@ -21,6 +21,9 @@
       #root {
         display: flex;
       }
+      :has(> [data-list-cell]) {
+        reading-flow: source-order;
+      }
     </style>
   </head>
   <body>

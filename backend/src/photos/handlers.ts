@@ -1,5 +1,5 @@
 // Removing a photo, and reporting one lost. Either can come before the upload, or in place of it.
-import { can, isUnfinished, type CommandOf } from "@walkthrough/core";
+import { can, isFinished, isUnfinished, type CommandOf } from "@walkthrough/core";
 import type { Subject } from "../audit/events";
 import { requireSubject } from "../notes/handlers";
 import { refuse } from "../platform/errors";
@@ -8,7 +8,6 @@ import type { Batch } from "../sync/batch";
 import type { Handlers } from "../sync/handler";
 import { requireUnit } from "../units/homes";
 import { milestone } from "../walks/milestones";
-import { isFinished } from "../walks/rows";
 import { batchWalks, changeRow, requireWalker, walkFor } from "../walks/working-set";
 import { isSamePlace } from "./rows";
 import type { PhotoRow } from "./tables";

@@ -1,5 +1,5 @@
 // Stores an uploaded photo: first its bytes, durably, and only then its row.
-import { formatCount, LIMITS } from "@walkthrough/core";
+import { formatCount, isFinished, LIMITS } from "@walkthrough/core";
 import { eventWrites } from "../audit/events";
 import { bulkInsert, writeTogether } from "../platform/bulk";
 import { lock } from "../platform/locks";
@@ -7,7 +7,6 @@ import type { Platform } from "../platform/platform";
 import type { SignedInUser } from "../platform/signed-in-user";
 import { invalid } from "../sync/access";
 import { milestone, type WalkReports } from "../walks/milestones";
-import { isFinished } from "../walks/rows";
 import { walks, type WalkRow } from "../walks/tables";
 import type { PhotoForm } from "./form";
 import { contentTypeOf, keyForImage } from "./image";

@@ -10,8 +10,6 @@ import { walks, type WalkRow } from "./tables";
 
 export const walkColumns = columnsFor(walks, walkSummarySchema);
 
-export const isFinished = ({ state }: WalkRow) => state === "completed" || state === "synced";
-
 export const findWalk = async (db: Db, id: string): Promise<WalkRow | undefined> =>
   (await db.select(walkColumns).from(walks).where(eq(walks.id, id)))[0];
 

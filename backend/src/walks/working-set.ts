@@ -2,6 +2,7 @@
 import {
   applyToWalk,
   can,
+  isFinished,
   isUnfinished,
   walkRefusal,
   type AuditEvent,
@@ -22,7 +23,7 @@ import type { Batch, WorkingSet } from "../sync/batch";
 import { cachedVersion, versionKey, type VersionRef } from "../templates/versions";
 import type { Milestone, WalkReports } from "./milestones";
 import { replayWalk } from "./replay";
-import { isFinished, walkColumns } from "./rows";
+import { walkColumns } from "./rows";
 import { walks, type WalkRow } from "./tables";
 
 interface Walks {

@@ -5,6 +5,9 @@ import type { FieldError } from "../problems";
 import { checklistOf, isChecked, type ChecklistRow } from "./progress";
 import type { Walk, WalkCommand } from "./walk";
 
+export const WALK_IS_COMPLETED =
+  "This walk is completed and can't be changed. Add a correction instead";
+
 type Evidence = Pick<CommandData<"walk.finish">, "photos" | "cameraDenied">;
 
 export const ITEM_NEEDS = {
@@ -70,12 +73,7 @@ function finishRefusal(walk: Walk, finish: CommandData<"walk.finish">): FieldErr
 export function walkRefusal(walk: Walk, { type, data }: WalkCommand): FieldError[] {
   if (walk.state === "discarded") return refuse("walkId", "This walk was discarded");
   if (type === "note.add") return unknownItem(walk, data.itemId);
-  if (walk.state === "completed") {
-    return refuse(
-      "walkId",
-      "This walk is completed and can't be changed. Add a correction instead",
-    );
-  }
+  if (walk.state === "completed") return refuse("walkId", WALK_IS_COMPLETED);
   switch (type) {
     case "walk.answer":
       return unknownItem(walk, data.itemId);

@@ -71,6 +71,9 @@ export function startWalk(
 export const isUnfinished = ({ state }: { state: string }): boolean =>
   state === "draft" || state === "in_progress";
 
+export const isFinished = ({ state }: { state: string }): boolean =>
+  state === "completed" || state === "synced";
+
 export const standingCheck = (walk: Walk, unitId: string): UnitCheck | undefined =>
   walk.checks.get(unitId)?.at(-1);
 

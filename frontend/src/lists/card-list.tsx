@@ -4,6 +4,7 @@ import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from
 import { StyleSheet } from "react-native";
 import { Column, IconButton, ListGap, PullToRefresh, type Refresher } from "@/components";
 import { space } from "@/theme";
+import { ListCell } from "./list-cell";
 
 interface Props<Item> extends FlashListProps<Item> {
   header?: ReactNode;
@@ -27,6 +28,7 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
     <FlashList
       ref={own}
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ListGap}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       keyboardShouldPersistTaps="handled"

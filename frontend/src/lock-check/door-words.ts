@@ -9,10 +9,6 @@ import {
 import type { Status } from "@/components";
 import { SEVERITY_LOOKS } from "@/findings/severity";
 
-/** A short code reads "Building B". A name that the FMS spells out stays as it is. */
-export const buildingName = (building: string): string =>
-  building.length <= 3 ? `Building ${building}` : building;
-
 /** A unit can leave the FMS in the middle of a walk, and its number goes with it. */
 export const doorName = (unit: Unit | undefined): string => unit?.number ?? "Unlisted unit";
 

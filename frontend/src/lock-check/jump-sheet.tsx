@@ -1,5 +1,6 @@
 // Going somewhere else on the route: by search, by building, the other way round, or off the list.
 import {
+  buildingName,
   buildingsOf,
   doorsAhead,
   filterUnits,
@@ -15,7 +16,7 @@ import { Button, Chip, ChipRow, EmptyState, ListRow, Row, SearchField, Sheet } f
 import { useUnitsById } from "@/data";
 import { CardList } from "@/lists/card-list";
 import { useOpenWalk } from "@/walks/open-walk";
-import { buildingName, checkStatus } from "./door-words";
+import { checkStatus } from "./door-words";
 import { ExtraDoorSheet } from "./extra-door-sheet";
 
 export function JumpSheet({ onClose }: { onClose: () => void }) {

@@ -1,5 +1,6 @@
 // The chips over the unit list, and the sheet that holds the many sizes and buildings.
 import {
+  buildingName,
   buildingsOf,
   sizesOf,
   UNIT_STATUS_NAMES,
@@ -34,7 +35,7 @@ export function UnitFilters({ units, choices, onChange, inWalk }: Props) {
   const { statuses, sizes, buildings } = choices;
   const unchecked = inWalk && choices.unchecked;
   const change = (part: Partial<Choices>) => onChange({ ...choices, ...part });
-  const places = [...sizes, ...buildings.map((name) => `Building ${name}`)];
+  const places = [...sizes, ...buildings.map(buildingName)];
   const close = () => setSheet(false);
   return (
     <>

@@ -1,13 +1,11 @@
 // A unit in a list. It is drawn from the unit alone, so a reused row can't show another's state.
-import { formatMoney, isRented, plural, type Unit } from "@walkthrough/core";
+import { buildingName, formatMoney, isRented, plural, type Unit } from "@walkthrough/core";
 import { ListRow } from "@/components";
 import type { UnitView } from "@/data";
 import { refusalOf, UNIT_LOOKS, unitStatuses } from "./statuses";
 
 export const lateness = ({ daysPastDue }: Unit) =>
   daysPastDue > 0 ? `${plural(daysPastDue, "day")} late` : null;
-
-export const buildingName = ({ building }: Unit) => building && `Building ${building}`;
 
 interface Props {
   unit: UnitView;
@@ -21,7 +19,7 @@ export function UnitRow({ unit, selected, showTenant, onOpen }: Props) {
   const refusal = refusalOf(unit);
   const about = [
     unit.sizeLabel,
-    lateness(unit) ?? buildingName(unit),
+    lateness(unit) ?? (unit.building && buildingName(unit.building)),
     showTenant && unit.tenantName,
   ];
   return (

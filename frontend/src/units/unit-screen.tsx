@@ -1,5 +1,5 @@
 // One unit: what the FMS says, what can be done to it, and all that has been recorded about it.
-import { formatDay, formatMoney, isRented, type AuditNames } from "@walkthrough/core";
+import { buildingName, formatDay, formatMoney, isRented, type AuditNames } from "@walkthrough/core";
 import { AuditTrail } from "@/audit/audit-trail";
 import {
   Banner,
@@ -19,7 +19,7 @@ import { SourceBanner } from "./data-source";
 import { MarkChecked } from "./mark-checked";
 import { unitStatuses } from "./statuses";
 import { UnitRecords } from "./unit-records";
-import { buildingName, lateness } from "./unit-row";
+import { lateness } from "./unit-row";
 import { useDataAge } from "./use-data-age";
 import { useOpenWalkId } from "./use-open-walk-id";
 
@@ -49,7 +49,9 @@ function UnitDetail({ unit, walkId }: { unit: UnitView; walkId?: string }) {
   const openWalkId = useOpenWalkId(walkId);
   const names: AuditNames = { item: () => undefined, unit: (id) => units.get(id)?.number };
   const floor = unit.floor !== null && `Floor ${unit.floor}`;
-  const place = [unit.sizeLabel, buildingName(unit), floor].filter(Boolean).join(" · ");
+  const place = [unit.sizeLabel, unit.building && buildingName(unit.building), floor]
+    .filter(Boolean)
+    .join(" · ");
   return (
     <Screen
       scroll={false}

@@ -6,6 +6,7 @@ import { Screen } from "@/components";
 import type { Action } from "@/components/banner";
 import { haptics } from "@/device/haptics";
 import { useSteadyCallback } from "@/hooks/use-steady-callback";
+import { ListCell } from "@/lists/list-cell";
 import { useShortWindow } from "@/lock-check/use-short-window";
 import { AnswerBar } from "./answer-bar";
 import { ChecklistItem } from "./checklist-item";
@@ -67,6 +68,7 @@ export function Checklist({ header, rows, current, needs, blockedTries, blocked,
   return (
     <Screen scroll={false} header={header} footer={footer} testID="walk-checklist">
       <FlashList
+        CellRendererComponent={ListCell}
         ref={list}
         data={rows}
         keyExtractor={({ id }) => id}

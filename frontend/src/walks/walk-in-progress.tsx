@@ -1,5 +1,6 @@
 // A walk in progress: its checklist or its doors under one header, and the way to Finish.
 import {
+  buildingName,
   checklistOf,
   doorsAhead,
   firstInNeed,
@@ -16,7 +17,6 @@ import { useUnit, type LiveWalk } from "@/data";
 import { haptics } from "@/device/haptics";
 import { useStayAwake } from "@/device/keep-awake";
 import { useSteadyCallback } from "@/hooks/use-steady-callback";
-import { buildingName } from "@/lock-check/door-words";
 import { LockCheck } from "@/lock-check/lock-check";
 import { Checklist } from "./checklist";
 import { FinishSheet } from "./finish-sheet";

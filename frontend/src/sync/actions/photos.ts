@@ -1,5 +1,12 @@
 // Taking a photo in, taking one out, and trying a failed one again.
-import { formatCount, isUnfinished, LIMITS, type Checked, type Photo } from "@walkthrough/core";
+import {
+  formatCount,
+  isUnfinished,
+  LIMITS,
+  WALK_IS_COMPLETED,
+  type Checked,
+  type Photo,
+} from "@walkthrough/core";
 import type { Write } from "../../db/database";
 import { outcomeOf, refusal } from "../outcome";
 import type { LocalPhoto, Store } from "../store/store";
@@ -88,7 +95,7 @@ export function removePhoto(store: Store, id: string): Promise<Checked<null>> {
       }
       // The way out for a photo that the server will never take.
       if (photo.failure) return losePhoto(store, photo);
-      throw refusal("This walk is completed and can't be changed. Add a correction instead");
+      throw refusal(WALK_IS_COMPLETED);
     });
     await deleteFiles(store, local ? [local] : []);
     return null;

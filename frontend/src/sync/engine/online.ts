@@ -2,6 +2,7 @@
 import {
   check,
   fileStem,
+  isFinished,
   templateDraftSchema,
   walkSummarySchema,
   type Checked,
@@ -14,7 +15,7 @@ import { authorize } from "../actions/local-rules";
 import { logFault, outcomeOf, refusal, valid } from "../outcome";
 import { isUnsent } from "../store/queue";
 import type { Store } from "../store/store";
-import { finishTimeOf, isFinished } from "../views/finished-walks";
+import { finishTimeOf } from "../views/finished-walks";
 import type { Link } from "./link";
 
 export type TemplateInput = z.input<typeof templateDraftSchema>;

@@ -1,5 +1,5 @@
 // Finished walks as rows of a list: everyone's that the phone has heard of, and its own unsent ones.
-import { dayInZone, tallyOf, type Actor, type WalkSummary } from "@walkthrough/core";
+import { dayInZone, isFinished, tallyOf, type Actor, type WalkSummary } from "@walkthrough/core";
 import type { WalkFilter } from "../../api/api";
 import { isUnsent } from "../store/queue";
 import type { Store } from "../store/store";
@@ -11,9 +11,6 @@ export interface WalkRow extends WalkSummary {
   unsentRecords: number;
   pendingUploads: number;
 }
-
-export const isFinished = ({ state }: Pick<WalkSummary, "state">): boolean =>
-  state === "completed" || state === "synced";
 
 export function summaryOf({ walk, template, state }: LiveWalk, walker: Actor): WalkSummary {
   const { id, facilityId, templateId, templateVersion, startedAt, deviceTz, finish } = walk;
