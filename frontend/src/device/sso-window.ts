@@ -2,3 +2,6 @@
 export function reserveSsoWindow(): { name?: string; release: () => void } {
   return { release: () => {} };
 }
+
+/** Whether this copy of the app was loaded only to hand back the provider's answer. */
+export const isSsoWindow = (): boolean => false;

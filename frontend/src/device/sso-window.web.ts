@@ -7,3 +7,5 @@ export const reserveSsoWindow: typeof native.reserveSsoWindow = () => {
   const popup = window.open("about:blank", name, "width=500,height=650");
   return { name, release: () => popup?.close() };
 };
+
+export const isSsoWindow: typeof native.isSsoWindow = () => location.pathname === "/auth/callback";
