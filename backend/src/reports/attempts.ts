@@ -7,7 +7,7 @@ import type { RecipientOutcome } from "../platform/mail";
 import type { Platform } from "../platform/platform";
 import { lockWalk, touchWalk } from "../walks/rows";
 import { present } from "./lists";
-import { reportEvent } from "./revisions";
+import { noteIfOvertaken, reportEvent } from "./revisions";
 import { deliveries, type DeliveryRow, type ReportRow } from "./tables";
 
 const PATIENCE_DAYS = 3;
@@ -78,6 +78,7 @@ export function record(
       const update = tx.update(deliveries).set({ ...change, reportId });
       stored.push(...(await update.where(and(eq(deliveries.id, row.id), isOurs)).returning()));
     }
+    if (stored.some(({ state }) => state === "sent")) await noteIfOvertaken(tx, report);
     const events = eventsOf(report, stored);
     if (events.length) await recordEvents(tx, now, events);
     if (isNews) await touchWalk(tx, report.walkId);

@@ -30,13 +30,24 @@ export async function currentRevision(tx: Db, walkId: string, facilityId: string
   return latest ?? addRevision(tx, { walkId, facilityId, revision: 1, notice: null });
 }
 
+const changedSince = ({ revision }: ReportRow) =>
+  `The report has changed since revision ${revision} was emailed.`;
+
+/** For a revision that has just been emailed, which a later one may have overtaken as it went. */
+export async function noteIfOvertaken(tx: Db, sent: ReportRow) {
+  const latest = await latestRevision(tx, sent.walkId);
+  if (!latest || latest.id === sent.id) return;
+  await tx
+    .update(reports)
+    .set({ notice: changedSince(sent) })
+    .where(eq(reports.id, latest.id));
+}
+
 /** Recipients who are still owed the report will get the new revision. */
 async function supersede({ jobs }: Platform, tx: Db, latest: ReportRow) {
   const { id, walkId, facilityId, revision } = latest;
   const wasSent = (await deliveriesOf(tx, id)).some(({ state }) => state === "sent");
-  const notice = wasSent
-    ? `The report has changed since revision ${revision} was emailed.`
-    : latest.notice;
+  const notice = wasSent ? changedSince(latest) : latest.notice;
   const next = await addRevision(tx, { walkId, facilityId, revision: revision + 1, notice });
   const moved = await tx
     .update(deliveries)

@@ -183,6 +183,21 @@ it("gives a correction to those who are still waiting", async () => {
   expect((await readPdf(mail[0]!.attachments[0]!.content)).text).toContain("It was the east gate");
 });
 
+it("says that the report has changed when a correction comes as the email goes", async () => {
+  const { walkId } = await finishWalk();
+  const stalled = world.t.inbox.stallAt("receipt");
+  const sending = sendOwed(world.t.platform, walkId);
+  const resume = await stalled;
+  await correct(walkId, "It was the east gate");
+  resume();
+  await sending;
+  expect(await mailAfter()).toHaveLength(1);
+  expect(await reportOf(walkId)).toMatchObject({
+    revision: 2,
+    notice: "The report has changed since revision 1 was emailed.",
+  });
+});
+
 it("sends nothing old after a restore, until somebody retries", async () => {
   const { walkId } = await finishWalk();
   await settleAfterRestore(world.t.platform.db);
