@@ -4,6 +4,7 @@ import { LIMITS } from "@walkthrough/core";
 import { and, eq } from "drizzle-orm";
 import { aboutTask, FMS_ACTOR, recordEvents } from "../audit/events";
 import type { TaskFields } from "../fms/port";
+import { textUpTo } from "../fms/values";
 import type { Db } from "../platform/database";
 import { units } from "../units/tables";
 import { taskMirrors, tasks } from "./tables";
@@ -30,6 +31,8 @@ export function rememberFmsCopy(tx: Db, taskId: string, remote: TaskFields) {
     .onConflictDoUpdate({ target: taskMirrors.taskId, set: { seen } });
 }
 
+const storedDescription = textUpTo(LIMITS.noteLength).nullable();
+
 /** The FMS's fields as our columns. */
 export async function asColumns(tx: Db, facilityId: string, remote: TaskFields) {
   const [unit] = await tx
@@ -37,7 +40,7 @@ export async function asColumns(tx: Db, facilityId: string, remote: TaskFields) 
     .from(units)
     .where(and(eq(units.facilityId, facilityId), eq(units.fmsUnitRef, remote.unitRef ?? "")));
   const { title, dueDate, priority } = remote;
-  const description = remote.description?.slice(0, LIMITS.noteLength) ?? null;
+  const description = storedDescription.parse(remote.description);
   return { title, description, dueDate, priority, unitId: unit?.id ?? null };
 }
 

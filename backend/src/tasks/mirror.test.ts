@@ -1,5 +1,5 @@
 // Tasks between our database and a simulated fmsB, both ways.
-import type { Task } from "@walkthrough/core";
+import { LIMITS, type Task } from "@walkthrough/core";
 import { eq } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, expect, it } from "vitest";
 import { auditEvents } from "../audit/tables";
@@ -138,6 +138,15 @@ it("follows the desk's edits, but keeps a field that was edited here, and says s
         'East gutter. Its title to "West gutter", but the edit made here was kept; its priority to "high"',
     },
   ]);
+});
+
+it("follows a description that is too long, where the cut falls inside an emoji", async () => {
+  await create("Fence");
+  await t.runJobs();
+  const kept = "x".repeat(LIMITS.noteLength - 1);
+  t.fms.editTask("north", "Fence", { description: `${kept}🔒` });
+  await pullToRefresh(t, "north");
+  expect(await inApp("Fence")).toMatchObject([{ description: kept }]);
 });
 
 it("keeps tasks to itself where the FMS has none", async () => {
