@@ -12,6 +12,7 @@ describe("pasted recipients", () => {
     "Sample, Jo <jo@example.com>; O'Neil, Pat <pat.o'neil@example.org>",
     "jo@example.com, Pat <pat.o'neil@example.org>",
     "'jo@example.com'; \u200bmailto:pat.o'neil@example.org.",
+    "jo@example.com (Jo Sample), pat.o'neil@example.org (Pat)",
     "To: jo@example.com and pat.o'neil@example.org",
     "Jo Sample (jo@example.com)\nPat O'Neil\tpat.o'neil@example.org",
   ])("come out right from %j", (text) => {

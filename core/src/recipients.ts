@@ -30,7 +30,10 @@ export const NO_RECIPIENTS = "No report recipients are set. A manager can add th
 
 /** Beside a stray word an address may be cut short, as in `jo smith@example.com`, so it is not taken. */
 function addressesInCell(cell: string): string[] {
-  const bare = cell.replace(/^[^@(]*\(([^()]*)\)$/, "$1").replace(/\b(?:mailto|to|b?cc):/gi, "");
+  const bare = cell
+    .replace(/ \([^()@]*\)$/, "")
+    .replace(/^[^@(]*\(([^()]*)\)$/, "$1")
+    .replace(/\b(?:mailto|to|b?cc):/gi, "");
   const words = bare.split(/[\s<>()[\]"]+/).filter((word) => word && word !== "and");
   if (!words.every((word) => word.includes("@"))) return [cell];
   return words.map((word) => word.replace(/^'|['.]+$/g, ""));
