@@ -7,14 +7,13 @@ export async function openExpoConnection(): Promise<Connection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
   const prepared = new Map<string, SQLiteStatement>();
 
-  async function withStatement<Result>(
-    sql: string,
-    run: (one: SQLiteStatement) => Promise<Result>,
-  ) {
+  // A kept statement must be read to its end, since SQLite commits nothing while one is part-way.
+  // Reading one that gave no row costs no further call.
+  async function run<Row>(sql: string, parameters: Parameter[]) {
     const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
     prepared.set(sql, statement);
     try {
-      return await run(statement);
+      return await (await statement.executeAsync<Row>(parameters)).getAllAsync();
     } catch (error) {
       // SQLite repeats a statement's error when it is next reset, and when it is freed.
       prepared.delete(sql);
@@ -23,10 +22,5 @@ export async function openExpoConnection(): Promise<Connection> {
     }
   }
 
-  return {
-    execAsync: (sql) => database.execAsync(sql),
-    runAsync: (sql, parameters) => withStatement(sql, (one) => one.executeAsync(parameters)),
-    getAllAsync: <Row>(sql: string, parameters: Parameter[]) =>
-      withStatement(sql, async (one) => (await one.executeAsync<Row>(parameters)).getAllAsync()),
-  };
+  return { execAsync: (sql) => database.execAsync(sql), runAsync: run, getAllAsync: run };
 }
