@@ -37,6 +37,12 @@ export function ItemList({ editor, reveal, onOpen, onPaste }: Props) {
   // A search would hide the neighbour that an arrow passes, or the item that an error is about.
   const searchable = items.length >= SEARCH_FROM && !reordering && !errors.length;
   if (typed && !searchable) setTyped("");
+  // It would also hide an item that has just been added, so each reveal begins it afresh.
+  const [search, setSearch] = useState({ key: 0, reveal });
+  if (search.reveal !== reveal) {
+    setSearch({ key: search.key + 1, reveal });
+    setTyped("");
+  }
   const rows = useMemo(() => rowsOf(items, typed), [items, typed]);
   const itemsError = errors.find(({ field }) => field === "items")?.message;
 
@@ -63,7 +69,7 @@ export function ItemList({ editor, reveal, onOpen, onPaste }: Props) {
       <TemplateFields editor={editor} />
       <SectionTitle action={tools}>{`Items · ${formatCount(items.length)}`}</SectionTitle>
       {itemsError ? <FieldError>{itemsError}</FieldError> : null}
-      {searchable && <SearchField label="Search items" onSearch={setTyped} />}
+      {searchable && <SearchField key={search.key} label="Search items" onSearch={setTyped} />}
     </>
   );
   const empty = typed ? "No item has those words." : "Each item is answered Pass, Fail or N/A.";

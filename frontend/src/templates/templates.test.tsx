@@ -63,3 +63,17 @@ it("makes a section of the one heading that is pasted into a named template", as
   expect(name).toBe("Opening");
   expect(items.map(({ section }) => section).slice(-2)).toEqual(["Roof", "Roof"]);
 });
+
+it("shows an item that is added during a search, though it does not match", async () => {
+  await renderApp({ url });
+  await tap("Paste");
+  await type("Checklist", Array.from({ length: 20 }, (_, n) => `- Lamp ${n} works`).join("\n"));
+  await tap("Add 20 items");
+  await type("Search items", "no such words");
+  await screen.findByText("No item has those words.");
+  await tap("Add item");
+  await type("Item text", "Till is locked");
+  await tap("Done");
+  expect(screen.queryByText("No item has those words.")).toBeNull();
+  expect(screen.getByLabelText("Search items").props.value).toBe("");
+});
