@@ -6,12 +6,12 @@ import { Banner, Button, DetailHeader, IconButton, Row } from "@/components";
 import { usePhotoActions, type PhotoView } from "@/data";
 import { Camera, useCameraAccess, type CameraHandle } from "@/device/camera";
 import { haptics } from "@/device/haptics";
+import { reasonOf } from "@/forms/reason";
 import { radius, themedStyles } from "@/theme";
 import { useCameraDenied } from "./camera-denied";
 import { PermissionNotice } from "./permission-notice";
 import { PhotoImage } from "./photo-image";
 import { PhotoScreen } from "./photo-screen";
-import { reasonOf } from "./reason";
 import type { Subject } from "./subject";
 
 interface Props {

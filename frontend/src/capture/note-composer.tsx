@@ -5,11 +5,11 @@ import { StyleSheet } from "react-native";
 import { askToDiscard, Banner, Button, IconButton, Row, Sheet, TextField } from "@/components";
 import { useFacility, useSubmit } from "@/data";
 import { useDictation } from "@/device/dictation";
+import { reasonOf } from "@/forms/reason";
 import { useOneAtATime } from "@/forms/use-one-at-a-time";
 import { space } from "@/theme";
 import { useNoteDraft } from "./note-drafts";
 import { PermissionNotice } from "./permission-notice";
-import { reasonOf } from "./reason";
 import type { Subject } from "./subject";
 
 const SPEECH_PROBLEMS = {

@@ -12,11 +12,11 @@ import {
   StatusCapsule,
 } from "@/components";
 import { useFacility, usePhotoActions, useSyncActions, type PhotoView } from "@/data";
+import { reasonOf } from "@/forms/reason";
 import { radius } from "@/theme";
 import { PhotoImage } from "./photo-image";
 import { PhotoScreen } from "./photo-screen";
 import { photoStatus } from "./photo-status";
-import { reasonOf } from "./reason";
 
 interface Props {
   photos: readonly PhotoView[];

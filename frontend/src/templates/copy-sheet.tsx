@@ -1,11 +1,11 @@
 // Copies a saved template to the manager's other facilities, where each copy is then its own.
 import { plural, type Facility, type Template } from "@walkthrough/core";
 import { useState } from "react";
-import { reasonOf } from "@/capture/reason";
 import { Banner, Button, Sheet, toast } from "@/components";
 import { useSaveTemplate } from "@/data";
 import { newId } from "@/device/ids";
 import { MultiChoiceField } from "@/forms/multi-choice-field";
+import { reasonOf } from "@/forms/reason";
 import { useOneAtATime } from "@/forms/use-one-at-a-time";
 import { contentOf } from "./drafts";
 

@@ -1,9 +1,9 @@
 // One template being edited: its draft, what is wrong with it, and saving it to the server.
 import { check, templateDraftSchema, type FieldError, type Template } from "@walkthrough/core";
 import { useMemo, useState } from "react";
-import { reasonOf } from "@/capture/reason";
 import { toast } from "@/components";
 import { useFacility, useSaveTemplate, useTemplates } from "@/data";
+import { reasonOf } from "@/forms/reason";
 import { useOneAtATime } from "@/forms/use-one-at-a-time";
 import { draftOf, useTemplateDrafts, type Draft } from "./drafts";
 

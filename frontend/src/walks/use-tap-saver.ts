@@ -1,8 +1,8 @@
 // Saves a tap in a walk. A failure buzzes, and stays on screen until a later tap is saved.
 import { useState } from "react";
-import { reasonOf } from "@/capture/reason";
 import { useSubmit } from "@/data";
 import { haptics } from "@/device/haptics";
+import { reasonOf } from "@/forms/reason";
 
 export type Save = ReturnType<typeof useSubmit>;
 
