@@ -12,6 +12,7 @@ import { Banner, ChoiceField, Sheet, Text, toast } from "@/components";
 import { SaveButton } from "@/forms/save-button";
 import { SuggestedTextField } from "@/forms/suggested-text-field";
 import { useCommand } from "@/forms/use-command";
+import { useEntry } from "@/forms/use-entry";
 import { rentalOf } from "./rental";
 
 const METHODS = CONTACT_METHODS.map((value) => ({ value, label: CONTACT_METHOD_NAMES[value] }));
@@ -19,7 +20,7 @@ const OUTCOMES = ["No answer", "Left a message", "Promised to pay", "Wrong numbe
 
 export function ContactSheet({ unit, onClose }: { unit: Unit; onClose: () => void }) {
   const [method, setMethod] = useState<ContactMethod>("call");
-  const [outcome, setOutcome] = useState("");
+  const [outcome, setOutcome] = useEntry(`contact ${unit.id} ${unit.rentalRef}`, "");
   const form = useCommand(["method", "outcome"]);
 
   async function save() {

@@ -1,16 +1,16 @@
 // Puts a tenant on hold, which protects all of their units from overlocks.
 import { LIMITS, type Unit } from "@walkthrough/core";
-import { useState } from "react";
 import { Sheet, Text } from "@/components";
 import { SaveButton } from "@/forms/save-button";
 import { SuggestedTextField } from "@/forms/suggested-text-field";
 import { useCommand } from "@/forms/use-command";
+import { useEntry } from "@/forms/use-entry";
 import { rentalOf } from "./rental";
 
 const REASONS = ["Bankruptcy", "Military service", "Payment plan", "Tenant has died"];
 
 export function HoldSheet({ unit, onClose }: { unit: Unit; onClose: () => void }) {
-  const [reason, setReason] = useState("");
+  const [reason, setReason] = useEntry(`hold ${unit.id} ${unit.rentalRef}`, "");
   const form = useCommand(["reason"]);
 
   async function save() {

@@ -9,7 +9,7 @@ import { RecipientsField, useRecipients } from "./recipients-field";
 export function EmailSheet({ walkId, onClose }: { walkId: string; onClose: () => void }) {
   const set = effectiveReportSettings(useFacility().reportSettings).reportRecipients;
   const mayChoose = !useAccess("emailAnyone");
-  const recipients = useRecipients(set, { required: true });
+  const recipients = useRecipients(walkId, set, { required: true });
   const form = useCommand();
 
   async function send() {

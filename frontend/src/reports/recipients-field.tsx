@@ -2,10 +2,12 @@
 import { LIMITS, parseRecipients } from "@walkthrough/core";
 import { useState } from "react";
 import { TextField } from "@/components";
+import { useEntry } from "@/forms/use-entry";
 
-export function useRecipients(initial: readonly string[], { required = false } = {}) {
+/** `of` names what the addresses are for. */
+export function useRecipients(of: string, initial: readonly string[], { required = false } = {}) {
   const [original] = useState(initial.join("\n"));
-  const [value, setValue] = useState(original);
+  const [value, setValue] = useEntry(`recipients ${of}`, original);
   const [error, setError] = useState<string>();
 
   /** The addresses, or null once the field says what is wrong with them. */

@@ -30,7 +30,7 @@ function ReportSettingsForm({ scope }: Props) {
   const inherited = ofFacility && !reportSettings.facility;
   const [inherits, setInherits] = useState(inherited);
   const [autoEmail, setAutoEmail] = useState(saved.autoEmail);
-  const recipients = useRecipients(saved.reportRecipients);
+  const recipients = useRecipients(`${scope} ${facilityId}`, saved.reportRecipients);
   const form = useSettingsForm(
     inherits !== inherited || autoEmail !== saved.autoEmail || recipients.changed,
   );

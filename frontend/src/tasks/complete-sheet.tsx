@@ -1,12 +1,12 @@
 // Marks a task complete, with a note if there is anything to say.
 import { LIMITS, type Task } from "@walkthrough/core";
-import { useState } from "react";
 import { Sheet, Text, TextField, toast } from "@/components";
 import { SaveButton } from "@/forms/save-button";
 import { useCommand } from "@/forms/use-command";
+import { useEntry } from "@/forms/use-entry";
 
 export function CompleteSheet({ task, onClose }: { task: Task; onClose: () => void }) {
-  const [note, setNote] = useState("");
+  const [note, setNote] = useEntry(`complete ${task.id}`, "");
   const form = useCommand(["note"]);
 
   async function complete() {

@@ -8,6 +8,7 @@ import { ChoiceField, DateField, DetailHeader, Screen, Text, TextField, toast } 
 import { useFacility, useTask } from "@/data";
 import { SaveButton } from "@/forms/save-button";
 import { useCommand } from "@/forms/use-command";
+import { useEntry } from "@/forms/use-entry";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { UnitPicker } from "@/units/unit-picker";
 import { useOpenWalkId } from "@/units/use-open-walk-id";
@@ -52,14 +53,18 @@ function TaskForm({ task, unitId, walkId }: Props) {
     dueDate: task?.dueDate ?? null,
     priority: task?.priority ?? "normal",
   });
-  const [values, setValues] = useState(initial);
+  const [changes, setChanges] = useEntry<Partial<typeof initial>>(
+    `task ${task?.id ?? unitId ?? facility.id}`,
+    {},
+  );
+  const values = { ...initial, ...changes };
   const form = useCommand(FIELDS);
   const allowLeave = useLeaveGuard(FIELDS.some((name) => values[name] !== initial[name]));
   const scroller = useRef<ScrollView>(null);
 
   function field<Name extends (typeof FIELDS)[number]>(name: Name) {
     function onChange(value: (typeof values)[Name]) {
-      setValues((others) => ({ ...others, [name]: value }));
+      setChanges({ ...changes, [name]: value });
       form.clearError(name);
     }
     return { value: values[name], error: form.errorOf(name), onChange };

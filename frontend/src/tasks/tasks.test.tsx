@@ -36,6 +36,25 @@ it("makes a task with a unit, a day from the calendar and a priority, then compl
   ]);
 });
 
+it("keeps a half-written task through the end of a session, and not through Discard", async () => {
+  const app = await renderApp({ url: "/tasks" });
+  await tap("New task");
+  await type("Title", "Oil the gate");
+  app.server.set({ unauthorized: true });
+  await app.store.submit("task.create", { facilityId: "north", title: "Paint" });
+  await screen.findByText("Your session has ended");
+  app.server.set({ unauthorized: false });
+  await tap("Sign in with SSO");
+  fireEvent.press(await screen.findByRole("tab", { name: "Tasks" }));
+  await tap("New task");
+  await screen.findByDisplayValue("Oil the gate");
+
+  await tap("Back");
+  await tap("Discard");
+  await tap("New task");
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue("");
+});
+
 it("lists the soonest due first, and a completion that the FMS refused with its reason", async () => {
   const prepare = withTasks({ title: "Paint" }, { title: "Oil", dueDate: "2020-01-01" });
   const app = await renderApp({ url: "/tasks", prepare });

@@ -7,9 +7,10 @@ import {
   type PastedChecklist,
   type TemplateItem,
 } from "@walkthrough/core";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { Button, Column, SectionTitle, Sheet, Text, TextField } from "@/components";
 import { newId } from "@/device/ids";
+import { useEntry } from "@/forms/use-entry";
 import { Capped } from "@/lists";
 
 interface Props {
@@ -27,7 +28,7 @@ function complaintAbout(count: number, used: number): string | null {
 }
 
 export function PasteSheet({ used, onAdd, onClose }: Props) {
-  const [text, setText] = useState("");
+  const [text, setText] = useEntry("pasted checklist", "");
   const previewed = useDeferredValue(text);
   const checklist = useMemo(() => parseChecklist(previewed), [previewed]);
   const count = checklist.items.length;

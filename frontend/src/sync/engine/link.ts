@@ -15,7 +15,7 @@ export class Link {
   readonly changed = new Signal();
   /** The server will no longer take this token. */
   readonly ended = new Signal<ApiError>();
-  private isCut = false;
+  isCut = false;
 
   constructor(private readonly api: Api) {}
 
