@@ -4,6 +4,7 @@ import { GuardedScreen } from "@/access/guarded";
 import { ChoiceField, DetailHeader, Screen, TextField } from "@/components";
 import { useFacility } from "@/data";
 import { SaveButton } from "@/forms/save-button";
+import { useEntry } from "@/forms/use-entry";
 import { wholeNumberIn } from "@/forms/whole-number";
 import { useSettingsForm } from "./use-settings-form";
 
@@ -26,7 +27,7 @@ function FacilitySettingsForm() {
   const facility = useFacility();
   const savedDays = String(facility.overlockAfterDays ?? "");
   const [vacantLock, setVacantLock] = useState(facility.vacantLock);
-  const [days, setDays] = useState(savedDays);
+  const [days, setDays] = useEntry(`overlock days ${facility.id}`, savedDays);
   const unsaved = vacantLock !== facility.vacantLock || days !== savedDays;
   const form = useSettingsForm(unsaved, ["overlockAfterDays"]);
 
