@@ -17,6 +17,9 @@ describe("a pasted list", () => {
     ["dashes", list(() => "  - ")],
     ["tick boxes", list(() => "☐ ")],
     ["Markdown tasks", list(() => "- [ ] ")],
+    ["Markdown bold", list(() => "- **", "**\n") + "**"],
+    ["a bracketed answer", list(() => "- ", " (Y/N)\n")],
+    ["a page number", `${list(() => "- ")}\nPage 1 of 2`],
     ["numbers", list((n) => `${n}. `)],
     ["numbers in brackets", list((n) => `(${n})\u00a0`)],
     ["outline numbers", list((n) => `2.${n}\t`)],
@@ -51,6 +54,15 @@ describe("a pasted list", () => {
       "Hi all,\n\n- Fence is whole along\n  the north side\n- Gate opens\n\nThanks,\nSam";
     expect(textsOf(mail)).toEqual(["Fence is whole along the north side", "Gate opens"]);
     expect(parseChecklist(mail).skipped).toEqual(["Hi all,", "Thanks,", "Sam"]);
+  });
+
+  it("takes neither an email's lead-in nor a form's blanks for a title or a section", () => {
+    const mail = "Here's the list we use:\n\nDAILY WALK\nName: ______\n- Gate opens\n- Halls swept";
+    expect(parseChecklist(mail)).toMatchObject({
+      title: "DAILY WALK",
+      items: [{ section: null }, { section: null }],
+      skipped: ["Here's the list we use:", "Name:"],
+    });
   });
 
   it("takes a list typed in capitals as items", () => {

@@ -24,6 +24,8 @@ type Columns = Record<keyof typeof COLUMN_NAMES, number>;
 
 const MAIL_FRAME =
   /^(?:(?:from|to|cc|sent|date|subject): |(?:hi|hello|dear)\b.*[,!]$|sent from my |on .* wrote:$)/i;
+const LEAD_IN = /^(?:here['’]s|(?:here|below|attached) (?:is|are)) /i;
+const PAPER_FRAME = /^(?:page \d+(?: of \d+)?$|(?:date|name|initials|signature):(?:$| _))/i;
 const SIGN_OFF = /^(?:thanks|thank you|regards|best|cheers)(?: \w+)?[,.!]?$/i;
 
 const textOf = (line: PastedLine) => line.words.join(" ");
@@ -71,7 +73,9 @@ function rolesOf(lines: PastedLine[]): Role[] {
     const text = textOf(line);
     if (line.listed) return "item";
     signedOff ||= SIGN_OFF.test(text) && index > lastListed;
-    if (signedOff || MAIL_FRAME.test(text)) return "skipped";
+    if (signedOff || [MAIL_FRAME, LEAD_IN, PAPER_FRAME].some((frame) => frame.test(text))) {
+      return "skipped";
+    }
     if (/^#+ |:$/.test(text) || (isShouted(text) && !allShouted)) return "heading";
     if (!isList) return "item";
     const follows = !line.afterBlank && (previous === "item" || previous === "wrapped");

@@ -19,7 +19,9 @@ const TIGHT_NUMBER = /^\d{1,4}[.)](?=\p{L})/u;
 const ANSWER_SPACE = /^(?:[\s_☐□/|.=*-]|pass|fail|n\/a|yes|no|true|false|\b[xyn]\b)*$/i;
 /** What paper has after an item's words: a line to write on, or `Yes / No` to ring. */
 const ANSWER_AFTER =
-  / ?_{3,}$| (?:[☐□] ?)?(?:pass|yes|y) ?[/☐□][ /☐□]{0,3}(?:fail|no|n)(?:[ /☐□]{1,5}n\/?a)?(?: ?[☐□])?$/i;
+  / ?_{3,}$| \(?(?:[☐□] ?)?(?:pass|yes|y) ?[/☐□][ /☐□]{0,3}(?:fail|no|n)(?:[ /☐□]{1,5}n\/?a)?(?: ?[☐□])?\)?$/i;
+/** Bold, as a chat or a Markdown file has it. */
+const STARRED = /\*\*(\S(?:[^*\n]*\S)?)\*\*/g;
 /** A spreadsheet quotes a cell that has a line break in it. */
 const BROKEN_CELL = /(?<=^|\t)"((?:[^"\n]|"")*\n(?:[^"]|"")*)"(?=\t|$)/gm;
 
@@ -42,6 +44,7 @@ export function pastedLines(pasted: string): PastedLine[] {
     .replace(/[\u200b\u00ad\ufeff]/g, "")
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, "\n")
     .replace(/^(?:> ?)+/gm, "")
+    .replace(STARRED, "$1")
     .replace(BROKEN_CELL, (_, cell: string) => cell.replaceAll('""', '"').replaceAll("\n", " "))
     .split("\n");
   return lines
