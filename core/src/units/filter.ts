@@ -44,20 +44,27 @@ function searchTextsOf(units: readonly Unit[]): string[] {
   return texts;
 }
 
+/** The word in `unit B12`, but not in a tenant's name such as `Door Works`. */
+const BEFORE_NUMBER = /^\s*(?:unit|door)\s+(?=\S*\s?\d)/i;
+
 function searchUnits<Row extends Unit>(units: readonly Row[], search: string): readonly Row[] {
-  const words = wordsOf(search);
+  const words = wordsOf(search.replace(BEFORE_NUMBER, ""));
   if (!words.length) return units;
 
   const texts = searchTextsOf(units);
   const wholeNumber = `|${words.join("")}|`;
+  // A door often shows its digits alone, so `12` puts A12 before A112 and A120.
+  const afterLetters = /^\d+$/.test(words.join(" ")) && new RegExp(`^\\|[a-z]+${words[0]}\\|`);
   const exact: Row[] = [];
+  const lettered: Row[] = [];
   const partial: Row[] = [];
   units.forEach((unit, index) => {
     const text = texts[index] ?? "";
     if (text.startsWith(wholeNumber)) exact.push(unit);
+    else if (afterLetters && afterLetters.test(text)) lettered.push(unit);
     else if (words.every((word) => text.includes(word))) partial.push(unit);
   });
-  return exact.concat(partial);
+  return exact.concat(lettered, partial);
 }
 
 /** Keeps the given order, except that a unit whose number was typed in full comes first. */

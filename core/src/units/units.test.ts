@@ -42,8 +42,16 @@ describe("unit filters", () => {
     expect(sizesOf(units)).toEqual(["5×5", "10×10"]);
   });
 
-  it.each(["b114", " B 114", "b–114"])("puts the unit typed as %j first", (search) => {
-    expect(numbers(filterUnits(units, { search }))).toEqual(["B-114", "AB-114"]);
+  it.each(["b114", " B 114", "b–114", "Unit B114", "door #b 114"])(
+    "puts the unit typed as %j first",
+    (search) => {
+      expect(numbers(filterUnits(units, { search }))).toEqual(["B-114", "AB-114"]);
+    },
+  );
+
+  it("puts the doors that bear the typed digits before those that only contain them", () => {
+    const doors = ["A120", "A112", "A12", "12"].map((number) => aUnit({ number }));
+    expect(numbers(filterUnits(doors, { search: "12" }))).toEqual(["12", "A12", "A120", "A112"]);
   });
 
   it("finds a tenant without accents, in either order", () => {
