@@ -31,7 +31,7 @@ export type AuditEvent = z.infer<typeof auditEventSchema>;
 /** What happens without a command. `detail.summary`, if there is one, completes the line. */
 const SERVER_ACTIONS = {
   "template.save": "Saved the template",
-  "photo.upload": "Added a photo",
+  "photo.upload": "Uploaded a photo",
   "report.render": "Made the report",
   "report.queue": "Queued the report email",
   "report.download": "Downloaded the report",

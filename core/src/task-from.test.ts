@@ -10,3 +10,10 @@ it("makes a valid task from the longest item and notes, and keeps the item's who
   expect(COMMAND_DATA["task.create"].parse(task).title).toBe(`Failed: ${"🚧".repeat(111)}…`);
   expect(task.description).toContain(item.text);
 });
+
+it("describes a task with the walker's notes, and does not say its title again", () => {
+  const source = { walkId: "walk", item: { id: "gate", text: "Gate opens" } };
+
+  expect(taskFrom({ ...source, notes: [{ text: "Sticks" }] }, "north").description).toBe("Sticks");
+  expect(taskFrom(source, "north").description).toBeNull();
+});

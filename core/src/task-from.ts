@@ -27,12 +27,14 @@ export function taskFrom(source: TaskSource, facilityId: string): CommandInput<"
     };
   }
   const { walkId, item, notes = [] } = source;
-  const title = `Failed: ${item.text}`;
-  const description = [title, ...notes.map(({ text }) => text)].join("\n\n");
+  const whole = `Failed: ${item.text}`;
+  const title = shortened(whole, LIMITS.titleLength);
+  const said = notes.map(({ text }) => text);
+  const description = (title === whole ? said : [whole, ...said]).join("\n\n");
   return {
     facilityId,
-    title: shortened(title, LIMITS.titleLength),
-    description: shortened(description, LIMITS.noteLength),
+    title,
+    description: shortened(description, LIMITS.noteLength) || null,
     fromWalkId: walkId,
     fromItemId: item.id,
   };

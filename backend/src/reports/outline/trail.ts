@@ -17,7 +17,7 @@ const COUNTED: Record<string, (count: number) => string> = {
   "walk.checkUnit": (count) => `Made ${plural(count, "door check")}`,
   "walk.undoCheck": (count) => `Undid ${plural(count, "door check")}`,
   "note.add": (count) => `Added ${plural(count, "note")}`,
-  "photo.upload": (count) => `Added ${plural(count, "photo")}`,
+  "photo.upload": (count) => `Uploaded ${plural(count, "photo")}`,
   "photo.remove": (count) => `Removed ${plural(count, "photo")}`,
   "finding.resolve": (count) => `Resolved ${plural(count, "finding")}`,
   "task.create": (count) => `Created ${plural(count, "task")}`,

@@ -95,7 +95,7 @@ export function drawDoors(sheet: Sheet, { buildings, coverage }: Outline) {
   const incomplete = buildings.filter(({ unchecked }) => unchecked.length);
   if (!incomplete.length) return;
   sheet.withNext(gap(12), ...paragraph(doc, "Unchecked doors", TYPE.strong, WIDTH));
-  sheet.add(...paragraph(doc, `Reason: ${coverage.reason ?? "none given"}`, TYPE.body, WIDTH));
+  sheet.withNext(...paragraph(doc, `Reason: ${coverage.reason ?? "none given"}`, TYPE.body, WIDTH));
   for (const { name, unchecked } of incomplete) {
     sheet.row([
       {
