@@ -1,4 +1,5 @@
 // Every test but those of the screens, which run under jest-expo in frontend/.
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
@@ -20,6 +21,8 @@ const project = (name: string, include: string, testTimeout = MINUTE) => ({
 export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("frontend/src", import.meta.url)) } },
   test: {
+    // The default leaves a core spare, which on two cores would halve the speed.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     hookTimeout: 2 * MINUTE,
     projects: [
       project("core", "core/**/*.test.ts"),

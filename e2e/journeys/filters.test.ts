@@ -38,7 +38,7 @@ it("pages through completed walks to the earliest, and filters them by walker", 
   await phone.page.getByTestId("walks-row").first().hover();
   await eventually(async () => {
     await phone.page.mouse.wheel(0, 4000);
-    return phone.text("Earliest").count();
+    return phone.page.getByTestId("walks-row").filter({ hasText: "Earliest" }).count();
   }).toBe(1);
   await phone.see(/^52 walks$/);
 

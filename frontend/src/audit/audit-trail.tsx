@@ -47,6 +47,7 @@ export function AuditTrail({ events, names, header, footer, empty }: Props) {
         />
       );
     }
+    const [from, to] = [line.first, line.last].map(({ at }) => formatTime(at, timezone));
     return (
       <ListRow
         icon="checkmark-done"
@@ -55,7 +56,7 @@ export function AuditTrail({ events, names, header, footer, empty }: Props) {
             ? `Passed ${plural(line.count, "item")}`
             : `Checked ${plural(line.count, "door")}, nothing wrong`
         }
-        subtitle={`${byline(line.first)} to ${formatTime(line.last.at, timezone)}`}
+        subtitle={byline(line.first) + (to === from ? "" : ` to ${to}`)}
         status={marksOf(line.first)}
         figure={line.open ? "Hide" : "Show"}
         onPress={() => setOpened(toggled(opened, line.id))}

@@ -19,7 +19,8 @@ export function checkStatus(check: UnitCheck): Required<Status> {
     const { tone } = SEVERITY_LOOKS[verdict.severity];
     return { label: FINDING_TITLES[verdict.kind], tone, icon: "alert-circle" };
   }
-  if (seen === "could_not_check") return { label: "Not checked", tone: "neutral", icon: "eye-off" };
+  if (seen === "could_not_check")
+    return { label: "Couldn't check", tone: "neutral", icon: "eye-off" };
   const sight = seen === expected ? "As expected" : seen && SIGHT_NAMES[seen];
   return { label: (seen && sight) ?? "Checked", tone: "accent", icon: "checkmark-circle" };
 }
