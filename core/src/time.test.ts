@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { formatMoney } from "./format";
-import { isDue } from "./templates/due";
+import { dueState } from "./templates/due";
 import { dayInZone, elapsedSeconds, formatDateTime, formatDay, formatTimer } from "./time";
 
 describe("the facility's time", () => {
@@ -32,7 +32,11 @@ describe("the facility's time", () => {
     ["monthly", "2027-01-01T03:00:00Z", true],
     ["monthly", "2027-01-01T13:00:00Z", false],
   ] as const)("decides whether a %s walk finished at %s is due", (frequency, finishedAt, due) => {
-    expect(isDue(frequency, [finishedAt], "2027-01-06T15:00:00Z", "America/New_York")).toBe(due);
+    const after = (doorsChecked: number) => {
+      const walk = { finishedAt, tally: { doors: 9, doorsChecked } };
+      return dueState(frequency, [walk], "2027-01-06T15:00:00Z", "America/New_York");
+    };
+    expect([after(9), after(8)]).toEqual(due ? ["due", "due"] : [null, "partly_done"]);
   });
 });
 

@@ -1,5 +1,6 @@
 // Whether a recurring walk still has to be done this day, week or month.
 import { dayInZone, mondayOf, type Instant } from "../time";
+import type { Tally } from "../walks/progress";
 import type { Frequency } from "./template";
 
 const PERIOD_OF: Record<Frequency, (day: string) => string> = {
@@ -8,15 +9,22 @@ const PERIOD_OF: Record<Frequency, (day: string) => string> = {
   monthly: (day) => day.slice(0, 7),
 };
 
-/** `finishes` are the times at which anyone finished a walk of this template. */
-export function isDue(
+interface PastWalk {
+  finishedAt: string | null;
+  tally: Pick<Tally, "doors" | "doorsChecked"> | null;
+}
+
+/** `walks` are everyone's of this template. One that left doors unchecked does only part. */
+export function dueState(
   frequency: Frequency | null,
-  finishes: readonly string[],
+  walks: readonly PastWalk[],
   now: Instant,
   timeZone: string,
-): boolean {
-  if (!frequency) return false;
+): "due" | "partly_done" | null {
+  if (!frequency) return null;
   const period = (at: Instant) => PERIOD_OF[frequency](dayInZone(at, timeZone));
   const current = period(now);
-  return !finishes.some((finishedAt) => period(finishedAt) === current);
+  const done = walks.filter(({ finishedAt }) => finishedAt && period(finishedAt) === current);
+  if (done.length === 0) return "due";
+  return done.some(({ tally }) => tally?.doorsChecked === tally?.doors) ? null : "partly_done";
 }

@@ -64,7 +64,18 @@ function searchUnits<Row extends Unit>(units: readonly Row[], search: string): r
     else if (afterLetters && afterLetters.test(text)) lettered.push(unit);
     else if (words.every((word) => text.includes(word))) partial.push(unit);
   });
-  return exact.concat(lettered, partial);
+  const found = exact.concat(lettered, partial);
+  // `007` and `7` can be two units, so the zeros of `B012` are dropped only as a last resort.
+  const unpadded = search.replace(/(^|\D)0+(?=\d)/g, "$1");
+  return found.length || unpadded === search ? found : searchUnits(units, unpadded);
+}
+
+/** The unit that a search leaves no doubt about: its only match, or the one with that number. */
+export function unitMeantBy<Row extends Unit>(units: readonly Row[], search: string) {
+  const found = search.trim() ? searchUnits(units, search) : [];
+  const typed = simplify(search.replace(BEFORE_NUMBER, ""));
+  const meant = found.length > 1 ? found.filter(({ number }) => simplify(number) === typed) : found;
+  return meant.length === 1 ? meant[0] : undefined;
 }
 
 /** Keeps the given order, except that a unit whose number was typed in full comes first. */

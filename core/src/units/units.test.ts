@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { unitsInScope } from "../templates/template";
 import { aUnit } from "../testing/fixtures";
-import { filterUnits, sizesOf } from "./filter";
+import { filterUnits, sizesOf, unitMeantBy } from "./filter";
 import { inNumberOrder, inWalkingOrder } from "./order";
 
 const numbers = (units: { number: string }[]) => units.map(({ number }) => number);
@@ -52,6 +52,21 @@ describe("unit filters", () => {
   it("puts the doors that bear the typed digits before those that only contain them", () => {
     const doors = ["A120", "A112", "A12", "12"].map((number) => aUnit({ number }));
     expect(numbers(filterUnits(doors, { search: "12" }))).toEqual(["12", "A12", "A120", "A112"]);
+  });
+
+  it("reads B012 as B12, unless a unit has those zeros", () => {
+    const doors = ["B12", "7", "007"].map((number) => aUnit({ number }));
+    expect(numbers(filterUnits(doors, { search: "B012" }))).toEqual(["B12"]);
+    expect(numbers(filterUnits(doors, { search: "007" }))).toEqual(["007"]);
+  });
+
+  it.each([
+    ["b114", "B-114"],
+    ["115", "B-115"],
+    ["114", undefined],
+    [" ", undefined],
+  ])("takes the search %j to mean the unit %s", (search, number) => {
+    expect(unitMeantBy(units, search)?.number).toBe(number);
   });
 
   it("finds a tenant without accents, in either order", () => {

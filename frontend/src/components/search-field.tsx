@@ -13,11 +13,12 @@ interface Props {
   /** Both the placeholder and the name that screen readers give the field. */
   label: string;
   onSearch: (text: string) => void;
+  onEnter?: (text: string) => void;
   autoFocus?: boolean;
   testID?: string;
 }
 
-export function SearchField({ label, onSearch, ...input }: Props) {
+export function SearchField({ label, onSearch, onEnter, ...input }: Props) {
   const styles = useStyles();
   const { muted, dark } = usePalette();
   const [text, setText] = useState("");
@@ -27,6 +28,11 @@ export function SearchField({ label, onSearch, ...input }: Props) {
     setText(next);
     search(next);
     if (next === "") search.flush();
+  }
+
+  function enter() {
+    search.flush();
+    onEnter?.(text);
   }
 
   return (
@@ -44,7 +50,7 @@ export function SearchField({ label, onSearch, ...input }: Props) {
         enterKeyHint="search"
         value={text}
         onChangeText={change}
-        onSubmitEditing={() => search.flush()}
+        onSubmitEditing={enter}
         style={styles.input}
       />
       <View style={styles.lens}>

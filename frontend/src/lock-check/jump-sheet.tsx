@@ -8,6 +8,7 @@ import {
   headingTo,
   isChecked,
   standingCheck,
+  unitMeantBy,
   type Heading,
   type Unit,
 } from "@walkthrough/core";
@@ -42,6 +43,11 @@ export function JumpSheet({ onClose }: { onClose: () => void }) {
   function goTo(unit: Unit | undefined) {
     if (unit) onHeading(headingTo(walk, unit.id, reversed));
     onClose();
+  }
+
+  function goToTyped(text: string) {
+    const unit = unitMeantBy(route, text);
+    if (unit) goTo(unit);
   }
 
   function goToBuilding(building: string) {
@@ -83,7 +89,7 @@ export function JumpSheet({ onClose }: { onClose: () => void }) {
   );
   return (
     <Sheet title="Jump to a door" scroll={false} onClose={onClose} footer={footer}>
-      <SearchField label="Search doors" onSearch={setSearch} />
+      <SearchField label="Search doors" onSearch={setSearch} onEnter={goToTyped} />
       {/* The keyboard leaves room for the chips or for what is found, but not for both. */}
       {!search && buildings.length > 1 && (
         <ChipRow label="Go to a building">

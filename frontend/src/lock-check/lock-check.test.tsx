@@ -42,6 +42,7 @@ it("asks why doors went unchecked, and closes a finding on a later walk", async 
   await taps("Called away", "Finish walk");
 
   await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Home" })));
+  see("Partly done");
   await tap(/Lock check/);
   see(/Open finding: Rented unit is open/);
   await taps("As expected", "Back");
@@ -59,6 +60,16 @@ it("reverses, jumps, and leads back to skipped doors from the end of the route",
   fireEvent.press(screen.getByRole("checkbox", { name: "Reverse order" }));
   await taps("Close", "As expected");
   at("102");
+});
+
+it("goes to a typed door on Enter, if only one can be meant", async () => {
+  await walking("Lock check");
+  await tap("Jump to…");
+  for (const typed of ["10", "103"]) {
+    await type("Search doors", typed);
+    await act(async () => fireEvent(screen.getByLabelText("Search doors"), "submitEditing"));
+  }
+  at("103");
 });
 
 it("records a door that is not on the list, as a finding that a note resolves", async () => {

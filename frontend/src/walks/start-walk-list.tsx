@@ -1,5 +1,5 @@
 // The templates that a walk can start from, those that are due first.
-import { FREQUENCIES, isDue, plural, unitsInScope, type Template } from "@walkthrough/core";
+import { dueState, FREQUENCIES, plural, unitsInScope, type Template } from "@walkthrough/core";
 import { router } from "expo-router";
 import { memo, useMemo } from "react";
 import {
@@ -29,6 +29,8 @@ import { FREQUENCY_NAMES } from "@/templates/describe";
 const NO_UNITS_YET =
   "This facility's units haven't downloaded yet. Connect for a moment, then start the walk.";
 
+const DUE_LABELS = { due: "Due", partly_done: "Partly done" };
+
 /** The most frequent come first, and among them the lock check, which opens the day. */
 const rank = ({ frequency, unitScope }: Template) =>
   2 * (frequency ? FREQUENCIES.indexOf(frequency) : FREQUENCIES.length) + (unitScope ? 0 : 1);
@@ -53,13 +55,11 @@ export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWa
   const choices = routes
     .map((route) => {
       const { id, frequency } = route.template;
-      const finishes = finished.flatMap(
-        (walk) => (walk.templateId === id && walk.finishedAt) || [],
-      );
-      const due = !isOpen(route.template) && isDue(frequency, finishes, now, facility.timezone);
-      return { ...route, due };
+      const walks = finished.filter(({ templateId }) => templateId === id);
+      const due = dueState(frequency, walks, now, facility.timezone);
+      return { ...route, due: isOpen(route.template) ? null : due };
     })
-    .sort((a, b) => Number(b.due) - Number(a.due) || rank(a.template) - rank(b.template));
+    .sort((a, b) => Number(!a.due) - Number(!b.due) || rank(a.template) - rank(b.template));
 
   const { tap: start } = useSingleTap(async ({ template, doors }: (typeof routes)[number]) => {
     if (template.unitScope && !loaded) return toast.warning(NO_UNITS_YET);
@@ -97,7 +97,7 @@ export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWa
           icon={choice.template.unitScope ? "lock-closed-outline" : "clipboard-outline"}
           title={choice.template.name}
           subtitle={describe(choice)}
-          trailing={choice.due && <StatusCapsule label="Due" tone="warning" />}
+          trailing={choice.due && <StatusCapsule label={DUE_LABELS[choice.due]} tone="warning" />}
           onPress={() => start(choice)}
         />
       ))}
