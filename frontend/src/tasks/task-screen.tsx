@@ -20,6 +20,7 @@ import { Capped, StatusRow } from "@/lists";
 import { UnitRow } from "@/units/unit-row";
 import { CompleteSheet } from "./complete-sheet";
 import { PRIORITY_NAMES, taskRefusal, taskStatuses } from "./task-row";
+import { WalkLink } from "./walk-link";
 
 export function TaskScreen({ id }: { id: string }) {
   const task = useTask(id);
@@ -77,6 +78,7 @@ function TaskDetail({ task }: { task: Task }) {
         {task.description ? <Text selectable>{task.description}</Text> : null}
       </Card>
       {unit && <UnitRow unit={unit} onOpen={(unitId) => router.navigate(`/unit/${unitId}`)} />}
+      {task.walkId ? <WalkLink walkId={task.walkId} /> : null}
       <Card>
         <ValueRow label="Due date" value={task.dueDate && formatDay(task.dueDate)} />
         <ValueRow label="Priority" value={PRIORITY_NAMES[task.priority]} />

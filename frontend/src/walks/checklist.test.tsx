@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { phone } from "@/testing/phone";
 import { miss, see, tap, taps, type, walking, withGate } from "./testing/steps";
 
@@ -29,6 +29,15 @@ it("blocks Finish at a Fail until it has a note, and makes one task of it", asyn
   see("Finish this walk?");
   miss("Make task");
   expect(await app.sent("task.create")).toMatchObject([{ fromItemId: "gate" }]);
+});
+
+it("leads from a failed item's task back to its walk", async () => {
+  await walking("Opening");
+  const walk = screen.getPathname();
+  await taps("Fail", "Make task", "Back");
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Tasks" })));
+  await taps(/^Failed: Gate/, /^Made during a walk/);
+  expect(screen.getPathname()).toBe(walk);
 });
 
 it("asks a follow-up only while its item is a Fail", async () => {

@@ -96,7 +96,8 @@ export function drawDoors(sheet: Sheet, { buildings, coverage }: Outline) {
   if (!incomplete.length) return;
   sheet.withNext(gap(12), ...paragraph(doc, "Unchecked doors", TYPE.strong, WIDTH));
   sheet.withNext(...paragraph(doc, `Reason: ${coverage.reason ?? "none given"}`, TYPE.body, WIDTH));
-  for (const { name, unchecked } of incomplete) {
+  for (const { name, doors, unchecked } of incomplete) {
+    const which = doors > 1 && unchecked.length === doors ? "Every door" : unchecked.join(", ");
     sheet.row([
       {
         x: 0,
@@ -104,7 +105,7 @@ export function drawDoors(sheet: Sheet, { buildings, coverage }: Outline) {
       },
       {
         x: INDENT + 18,
-        blocks: [gap(4), ...paragraph(doc, unchecked.join(", "), TYPE.small, WIDTH - INDENT - 18)],
+        blocks: [gap(4), ...paragraph(doc, which, TYPE.small, WIDTH - INDENT - 18)],
       },
     ]);
   }
