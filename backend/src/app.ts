@@ -9,7 +9,7 @@ import { facilityRoutes } from "./facilities/routes";
 import { completedChecks } from "./findings/complete-checks";
 import { findingHandlers } from "./findings/handlers";
 import { batchFindings } from "./findings/working-set";
-import { newNotes, noteHandlers } from "./notes/handlers";
+import { batchNotes, noteHandlers } from "./notes/handlers";
 import { photoHandlers } from "./photos/handlers";
 import { photoRoutes } from "./photos/routes";
 import { batchPhotos } from "./photos/working-set";
@@ -67,7 +67,7 @@ export function wireDomains(platform: Platform) {
     batchFindings,
     batchPhotos,
     batchTasks,
-    newNotes,
+    batchNotes,
     newActions,
   ];
 

@@ -72,6 +72,10 @@ export function describeCommand({ type, data }: Command, names: AuditNames): str
       return "Discarded the walk";
     case "note.add":
       return `${data.source === "dictated" ? "Dictated" : "Added"} a note: ${data.text}`;
+    case "note.edit":
+      return `Edited a note: ${data.text}`;
+    case "note.remove":
+      return "Removed a note";
     case "photo.remove":
       return "Removed a photo";
     case "photo.lose":

@@ -23,6 +23,13 @@ const aboutPhoto = z.object({
   unitId: uuid.nullish(),
 });
 
+const noteText = z.object({
+  text: requiredText("Note", LIMITS.noteLength),
+  source: z.enum(NOTE_SOURCES),
+});
+
+const aboutNote = z.object({ walkId: uuid, noteId: uuid });
+
 const aboutRental = z.object({ unitId: uuid, rentalRef: reference });
 
 export const COMMAND_DATA = {
@@ -65,14 +72,14 @@ export const COMMAND_DATA = {
     cameraDenied: z.boolean().nullish(),
   }),
   "walk.discard": z.object({ walkId: uuid }),
-  "note.add": z.object({
+  "note.add": noteText.extend({
     facilityId: reference,
     walkId: uuid.nullish(),
     itemId: reference.nullish(),
     unitId: uuid.nullish(),
-    text: requiredText("Note", LIMITS.noteLength),
-    source: z.enum(NOTE_SOURCES),
   }),
+  "note.edit": aboutNote.extend(noteText.shape),
+  "note.remove": aboutNote,
   "photo.remove": aboutPhoto,
   "photo.lose": aboutPhoto,
   "finding.resolve": z.object({

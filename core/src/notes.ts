@@ -1,6 +1,6 @@
 // Notes and photos, which belong to a walk, one of its items, a unit, or a mix of those.
 import { z } from "zod";
-import type { CommandOf } from "./commands";
+import type { Command, CommandOf } from "./commands";
 import type { Actor } from "./facilities";
 
 export const NOTE_SOURCES = ["typed", "dictated"] as const;
@@ -19,6 +19,8 @@ export const noteSchema = z.object({
   source: z.enum(NOTE_SOURCES),
   /** Added after its walk was finished. */
   correction: z.boolean(),
+  /** Taken back before Finish. Only the change feed gives these, so that phones drop their copy. */
+  removed: z.boolean(),
   authorId: z.string(),
   authorName: z.string(),
   createdAt: z.string(),
@@ -49,8 +51,19 @@ export function noteFrom(
     text: data.text,
     source: data.source,
     correction,
+    removed: false,
     authorId: actor.id,
     authorName: actor.displayName,
     createdAt: at,
   };
 }
+
+export type NoteChange = CommandOf<"note.edit" | "note.remove">;
+
+export const isNoteChange = (command: Command): command is NoteChange =>
+  command.type === "note.edit" || command.type === "note.remove";
+
+export const changedNote = (note: Note, { type, data }: NoteChange): Note =>
+  type === "note.edit"
+    ? { ...note, text: data.text, source: data.source }
+    : { ...note, removed: true };

@@ -66,6 +66,26 @@ test("changes come in pages, each record once, and then there are none", async (
   expect(await changes(since)).toMatchObject({ items: [], reset: false });
 });
 
+test("a note's edit and its removal reach other phones, and the trail keeps the first words", async () => {
+  const [walkId, unitId] = [await beginWalk(w.walker, w.template), w.nextUnit().id];
+  const words = { text: "Dent", source: "typed" } as const;
+  const added = command("note.add", { facilityId: "north", walkId, unitId, ...words });
+  const note = { walkId, noteId: added.id };
+  await apply(w.walker, [added]);
+
+  const beforeEdit = await now();
+  await apply(w.walker, [command("note.edit", { ...note, ...words, text: "Bent" })]);
+  expect((await changes(beforeEdit)).items).toMatchObject([{ record: { text: "Bent" } }]);
+
+  const beforeRemoval = await now();
+  await apply(w.walker, [command("note.remove", note)]);
+  expect((await changes(beforeRemoval)).items).toMatchObject([{ record: { removed: true } }]);
+  expect(ids((await changes()).items)).not.toContain(added.id);
+  const { notes, audit } = await w.detail(walkId);
+  expect(notes).toEqual([]);
+  expect(audit.flatMap(({ detail }) => detail.text ?? [])).toEqual(["Dent", "Bent"]);
+});
+
 test("contacts stay out of the changes and trails of those who may not see them", async () => {
   const [{ id: unitId, rentalRef }, since] = [w.nextUnit(), await now(w.walker)];
   const rental = { unitId, rentalRef: rentalRef! };

@@ -70,7 +70,7 @@ export function feedsFor(user: User, site: Site, now: Date): Feed[] {
       table: notes,
       columns: columnsFor(notes, noteSchema),
       visible: reviews || isNotNull(notes.unitId),
-      fresh: and(isNotNull(notes.unitId), gte(notes.createdAt, daysAgo(90))),
+      fresh: and(isNotNull(notes.unitId), not(notes.removed), gte(notes.createdAt, daysAgo(90))),
     },
     {
       kind: "photo",

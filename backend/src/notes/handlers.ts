@@ -1,5 +1,13 @@
 // Notes on a walk, one of its items or a unit. One added to a finished walk is a correction.
-import { noteFrom, type CommandOf, type Note } from "@walkthrough/core";
+import {
+  changedNote,
+  noteFrom,
+  noteIn,
+  type CommandOf,
+  type Note,
+  type NoteChange,
+} from "@walkthrough/core";
+import type { Subject } from "../audit/events";
 import { bulkInsert } from "../platform/bulk";
 import { invalid } from "../sync/access";
 import type { Batch, WorkingSet } from "../sync/batch";
@@ -9,10 +17,16 @@ import { milestone } from "../walks/milestones";
 import { advance, batchWalks, walkToChange } from "../walks/working-set";
 import { notes } from "./tables";
 
-export const newNotes: WorkingSet<Note[]> = {
-  load: () => [],
-  writes: (added) => bulkInsert(notes, added),
+export const batchNotes: WorkingSet<Map<string, Note>> = {
+  load: () => new Map(),
+  writes: (changed) => bulkInsert(notes, [...changed.values()], "id"),
 };
+
+function put(batch: Batch, note: Note): Subject {
+  const { id, facilityId, walkId, unitId } = note;
+  batch.get(batchNotes).set(id, note);
+  return { facilityId, entityType: "note", entityId: id, walkId, unitId };
+}
 
 /** A note and a photo alike are about a walk, a unit or both, and only a walk has items. */
 export function requireSubject(about: Partial<Pick<Note, "walkId" | "itemId" | "unitId">>) {
@@ -30,7 +44,14 @@ function addToWalk(batch: Batch, command: CommandOf<"note.add">): Note {
   return note;
 }
 
-export const noteHandlers: Handlers<"note.add"> = {
+function change(command: NoteChange, batch: Batch) {
+  const found = walkToChange(batch, command);
+  const before = noteIn(found.walk, command.data.noteId)!;
+  advance(batch, found, command);
+  return put(batch, changedNote(before, command));
+}
+
+export const noteHandlers: Handlers<"note.add" | NoteChange["type"]> = {
   "note.add": {
     path: "/notes",
     summary: "Add a note, or a correction to a finished walk",
@@ -40,9 +61,19 @@ export const noteHandlers: Handlers<"note.add"> = {
       batch.authorize(command, facilityId);
       requireSubject(command.data);
       requireUnit(batch, facilityId, unitId);
-      const note = walkId ? addToWalk(batch, command) : noteFrom(command, batch.user);
-      batch.get(newNotes).push(note);
-      return { facilityId, entityType: "note", entityId: note.id, walkId, unitId };
+      return put(batch, walkId ? addToWalk(batch, command) : noteFrom(command, batch.user));
     },
+  },
+  "note.edit": {
+    path: "/note-edits",
+    summary: "Reword a note in an unfinished walk",
+    observation: true,
+    apply: change,
+  },
+  "note.remove": {
+    path: "/note-removals",
+    summary: "Remove a note from an unfinished walk",
+    observation: true,
+    apply: change,
   },
 };

@@ -15,6 +15,7 @@ export const notes = pgTable(
     text: text().notNull(),
     source: text().$type<Note["source"]>().notNull(),
     correction: boolean().notNull(),
+    removed: boolean().notNull().default(false),
     authorId: uuid().notNull(),
     authorName: text().notNull(),
     createdAt: isoInstant().notNull(),

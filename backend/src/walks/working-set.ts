@@ -39,23 +39,23 @@ async function loadRows(batch: Batch): Promise<WalkRow[]> {
   return ids.size ? batch.tx.select(walkColumns).from(walks).where(isAnyOf(walks.id, ids)) : [];
 }
 
-/** Finish judges the whole walk. A check needs only the walk's earlier checks of that unit. */
+/** Finish and a change of note need the whole walk. A check needs only that unit's earlier checks. */
 async function loadEvents(batch: Batch, rows: WalkRow[]) {
   const open = rows.filter((row) => isUnfinished(row) && row.walkerId === batch.user.id);
   const events = new Map(open.map(({ id }): [string, AuditEvent[]] => [id, []]));
   const isOpen = ({ data }: { data: { walkId: string } }) => events.has(data.walkId);
-  const finishes = batch.ofType("walk.finish").filter(isOpen);
+  const wholes = batch.ofType("walk.finish", "note.edit", "note.remove").filter(isOpen);
   const checks = batch.ofType("walk.checkUnit", "walk.undoCheck").filter(isOpen);
-  if (finishes.length + checks.length === 0) return events;
+  if (wholes.length + checks.length === 0) return events;
 
   const { walkId, unitId, seq } = auditEvents;
-  const finishing = finishes.map(({ data }) => data.walkId);
+  const inFull = wholes.map(({ data }) => data.walkId);
   const checking = new Set(checks.map(({ data }) => data.walkId));
   const doors = new Set(checks.map(({ data }) => data.unitId));
   const found = await batch.tx
     .select({ walkId, event: eventColumns })
     .from(auditEvents)
-    .where(or(isAnyOf(walkId, finishing), and(isAnyOf(walkId, checking), isAnyOf(unitId, doors))))
+    .where(or(isAnyOf(walkId, inFull), and(isAnyOf(walkId, checking), isAnyOf(unitId, doors))))
     .orderBy(seq);
   for (const row of found) events.get(row.walkId!)?.push(row.event);
   return events;

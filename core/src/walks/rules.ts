@@ -3,7 +3,7 @@ import type { CommandData } from "../commands";
 import { plural } from "../format";
 import type { FieldError } from "../problems";
 import { checklistOf, isChecked, type ChecklistRow } from "./progress";
-import type { Walk, WalkCommand } from "./walk";
+import { noteIn, type Walk, type WalkCommand } from "./walk";
 
 export const WALK_IS_COMPLETED =
   "This walk is completed and can't be changed. Add a correction instead";
@@ -81,6 +81,9 @@ export function walkRefusal(walk: Walk, { type, data }: WalkCommand): FieldError
       return walk.checks.get(data.unitId)?.some(({ id }) => id === data.checkId)
         ? []
         : refuse("checkId", "This walk has no such check to undo");
+    case "note.edit":
+    case "note.remove":
+      return noteIn(walk, data.noteId) ? [] : refuse("noteId", "This walk has no such note");
     case "walk.finish":
       return finishRefusal(walk, data);
     default:

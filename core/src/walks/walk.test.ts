@@ -5,6 +5,7 @@ import { SIGHTS } from "../lock-check/locks";
 import { act, aWalk } from "../testing/fixtures";
 import { checklistOf, standingAnswers, tallyOf } from "./progress";
 import { RESULTS } from "./records";
+import { WALK_IS_COMPLETED } from "./rules";
 import { copyWalk, standingCheck, type Walk } from "./walk";
 
 const answer = (walk: Walk, itemId: string, result: string) =>
@@ -22,6 +23,27 @@ describe("a walk", () => {
     answer(walk, "fence", "pass");
     expect(walk.state).toBe("in_progress");
     expect(standingAnswers(walk)).toMatchObject([{ itemId: "fence", result: "pass" }]);
+  });
+
+  it("lets a note be reworded or removed until Finish, and not after", () => {
+    const walk = aWalk();
+    answer(walk, "gate", "pass");
+    answer(walk, "fence", "pass");
+    note(walk, "gate");
+    note(walk, "fence");
+    const [kept, removed] = walk.notes.map(({ id }) => ({ noteId: id }));
+    const edit = (which: object) =>
+      act(walk, "note.edit", { ...which, text: "Dent", source: "dictated" });
+    edit(kept);
+    act(walk, "note.remove", removed);
+    expect(walk.notes).toMatchObject([{ itemId: "gate", text: "Dent", source: "dictated" }]);
+    expect(edit(removed)).toEqual(["This walk has no such note"]);
+
+    act(walk, "walk.finish");
+    expect([...edit(kept), ...act(walk, "note.remove", kept)]).toEqual([
+      WALK_IS_COMPLETED,
+      WALK_IS_COMPLETED,
+    ]);
   });
 
   it("counts a follow-up only while its item is a Fail", () => {
@@ -100,7 +122,8 @@ describe("any sequence of actions", () => {
   const itemId = fc.constantFrom("gate", "secured", "fence");
   const step = fc.oneof(
     { weight: 5, arbitrary: fc.record({ itemId, result: fc.constantFrom(...RESULTS) }) },
-    fc.record({ noteOn: itemId }),
+    { weight: 2, arbitrary: fc.record({ noteOn: itemId }) },
+    fc.record({ notesOff: itemId }),
     fc.record({ unitId: fc.constantFrom(...doors), seen: fc.constantFrom(...SIGHTS) }),
     fc.record({ undo: fc.constantFrom(...doors) }),
     fc.record({ pictured: fc.uniqueArray(itemId), denied: fc.boolean(), excused: fc.boolean() }),
@@ -121,6 +144,10 @@ describe("any sequence of actions", () => {
         } else if ("noteOn" in next) {
           note(walk, next.noteOn);
           noted.add(next.noteOn);
+        } else if ("notesOff" in next) {
+          const notes = walk.notes.filter((one) => one.itemId === next.notesOff);
+          for (const { id } of notes) act(walk, "note.remove", { noteId: id });
+          noted.delete(next.notesOff);
         } else if ("seen" in next) {
           act(walk, "walk.checkUnit", next);
           sights[next.unitId].push(next.seen);

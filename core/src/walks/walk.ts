@@ -2,7 +2,7 @@
 // which is why they agree.
 import type { Command, CommandData, CommandOf } from "../commands";
 import type { Actor } from "../facilities";
-import { noteFrom, type Note } from "../notes";
+import { changedNote, noteFrom, type Note } from "../notes";
 import { allQuestions, type Question, type TemplateItem } from "../templates/template";
 import type { ExtraDoor, UnitCheck, WalkAnswer } from "./records";
 
@@ -36,12 +36,14 @@ export type WalkCommand = CommandOf<
   | "walk.finish"
   | "walk.discard"
   | "note.add"
+  | "note.edit"
+  | "note.remove"
 >;
 
 export const isWalkCommand = (command: Command): command is WalkCommand =>
   command.type === "note.add"
     ? Boolean(command.data.walkId)
-    : command.type.startsWith("walk.") && command.type !== "walk.start";
+    : /^(walk|note)\./.test(command.type) && command.type !== "walk.start";
 
 export function startWalk(
   { id, at, data }: CommandOf<"walk.start">,
@@ -76,6 +78,9 @@ export const isFinished = ({ state }: { state: string }): boolean =>
 
 export const standingCheck = (walk: Walk, unitId: string): UnitCheck | undefined =>
   walk.checks.get(unitId)?.at(-1);
+
+export const noteIn = (walk: Walk, noteId: string): Note | undefined =>
+  walk.notes.find(({ id }) => id === noteId);
 
 /** A copy that `applyToWalk` can change while the screen still shows the original. */
 export const copyWalk = (walk: Walk): Walk => ({
@@ -133,6 +138,12 @@ export function applyToWalk(walk: Walk, command: WalkCommand, actor: Actor): voi
       break;
     case "note.add":
       walk.notes = [...walk.notes, noteFrom(command, actor, walk.state === "completed")];
+      return;
+    case "note.edit":
+    case "note.remove":
+      walk.notes = walk.notes
+        .map((note) => (note.id === data.noteId ? changedNote(note, command) : note))
+        .filter(({ removed }) => !removed);
       return;
     case "walk.finish":
       walk.finish = { ...data, at };

@@ -10,6 +10,7 @@ const HABITS: Record<Habit, number> = {
   undo: 2,
   addDoor: 1,
   note: 2,
+  changeNote: 2,
   photo: 3,
   unitPhoto: 1,
   removePhoto: 1,

@@ -101,6 +101,14 @@ export class Walker {
 
     note: () => this.inWalk(({ id }) => this.note({ walkId: id, itemId: "gate" })),
 
+    changeNote: (pick: number) =>
+      this.inWalk(async ({ id: walkId, notes }) => {
+        const noteId = oneOf(notes, pick >> 1)?.id ?? (await this.note({ walkId }));
+        if (!noteId) return;
+        if (pick & 1) await this.save("note.remove", { walkId, noteId });
+        else await this.save("note.edit", { walkId, noteId, text: `${pick}`, source: "typed" });
+      }),
+
     photo: () => this.inWalk(({ id }) => this.photograph({ walkId: id, itemId: "fence" })),
 
     unitPhoto: async (pick: number) => {

@@ -51,6 +51,10 @@ async function wholeWalk(phone: TestPhone, [door, next]: [Unit, Unit]) {
   const checkId = await check(next, "no_lock");
   await phone.save("walk.undoCheck", { walkId, unitId: next.id, checkId });
   const findingId = await phone.save("walk.addDoor", { walkId, number: `X${door.number}` });
+  const words = { text: "Rust", source: "typed" } as const;
+  const noteId = await phone.save("note.add", { facilityId, walkId, ...words });
+  await phone.save("note.edit", { walkId, noteId, ...words, text: "Dust" });
+  await phone.save("note.remove", { walkId, noteId });
   valid(await removePhoto(store, (await photograph()).id));
   const lost = await photograph();
   await phone.save("walk.finish", { walkId, uncheckedReason: "Called away" });

@@ -1,7 +1,7 @@
 import { act, screen } from "expo-router/testing-library";
 import { Linking } from "react-native";
 import { phone } from "@/testing/phone";
-import { see, tap, taps, type, walking, withGate } from "@/walks/testing/steps";
+import { miss, see, tap, taps, type, walking, withGate } from "@/walks/testing/steps";
 
 const field = () => screen.getByLabelText("Note");
 
@@ -34,6 +34,29 @@ it("refuses a note that is too long without cutting it, and keeps it through a k
   expect(field()).toHaveDisplayValue(long);
   await taps("Close", "Pass", "Pass", "Finish");
   see("Save or discard this note, then finish");
+});
+
+it("rewords a saved note, keeping a half-made edit through a kill, and then removes it", async () => {
+  const app = await walking("Opening");
+  await taps("Fail", "Type");
+  await type("Note", "Motor bums");
+  await taps("Save note", "Edit note");
+  expect(field()).toHaveDisplayValue("Motor bums");
+  await type("Note", "");
+  await tap("Save note");
+  see("Note is required");
+  await type("Note", "Motor hums");
+
+  await app.restart();
+  await taps(/^Resume/, "Save note");
+  see("Motor hums");
+  miss("Motor bums");
+  expect(await app.sent("note.edit")).toMatchObject([{ text: "Motor hums" }]);
+
+  await taps("Remove note", "Remove", "Finish");
+  see("Add a note or photo");
+  await app.sync();
+  expect(app.server.all("note")).toMatchObject([{ removed: true }]);
 });
 
 it("explains a denied camera and microphone, and takes a typed note in place of the photo", async () => {

@@ -1,9 +1,9 @@
-// Writes one note, typed or dictated. Closing it keeps the text for later; only Discard drops it.
-import { LIMITS } from "@walkthrough/core";
+// Writes or rewords one note. Closing it keeps the text for later; only Discard drops it.
+import { LIMITS, noteIn } from "@walkthrough/core";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 import { askToDiscard, Banner, Button, IconButton, Row, Sheet, TextField } from "@/components";
-import { useFacility, useSubmit } from "@/data";
+import { useFacility, useSubmit, useWalk } from "@/data";
 import { useDictation } from "@/device/dictation";
 import { reasonOf } from "@/forms/reason";
 import { useOneAtATime } from "@/forms/use-one-at-a-time";
@@ -23,6 +23,8 @@ const joined = (text: string, phrase: string) =>
 
 interface Props {
   subject: Subject;
+  /** A saved note of the subject's walk, to reword. */
+  noteId?: string;
   title: string;
   /** Starts listening at once. */
   dictate?: boolean;
@@ -31,21 +33,25 @@ interface Props {
   onClose: () => void;
 }
 
-export function NoteComposer({ subject, title, dictate, notice, onClose }: Props) {
+export function NoteComposer({ subject, noteId, title, dictate, notice, onClose }: Props) {
   const facilityId = useFacility().id;
   const submit = useSubmit();
   const { run } = useOneAtATime();
   const [error, setError] = useState<string>();
-  const { draft, latest, keep, dropOnSave } = useNoteDraft(subject);
+  const { draft, latest, keep, dropOnSave } = useNoteDraft(subject, noteId);
+  const walk = useWalk(subject.walkId)?.walk;
+  const note = walk && noteIn(walk, noteId ?? "");
+  const start = { text: note?.text ?? "", dictated: note?.source === "dictated" };
+  const current = () => latest() ?? start;
 
-  function write(text: string, dictated = latest()?.dictated ?? false) {
-    keep({ subject, title, text, dictated, open: true });
+  function write(text: string, dictated = current().dictated) {
+    keep({ subject, noteId, title, text, dictated, open: true });
     setError(undefined);
   }
 
-  const dictation = useDictation((phrase) => write(joined(latest()?.text ?? "", phrase), true));
+  const dictation = useDictation((phrase) => write(joined(current().text, phrase), true));
   const { listening, partial, problem } = dictation;
-  const shown = joined(draft?.text ?? "", partial);
+  const shown = joined((draft ?? start).text, partial);
 
   const begin = useEffectEvent(() => dictate && dictation.start());
   useEffect(() => void begin(), []);
@@ -72,17 +78,25 @@ export function NoteComposer({ subject, title, dictate, notice, onClose }: Props
 
   async function save() {
     dictation.stop();
-    const { text = "", dictated = false } = latest() ?? {};
-    const source = dictated ? "dictated" : "typed";
-    const saved = await submit("note.add", { facilityId, ...subject, text, source }, dropOnSave());
+    if (note && !latest()) return onClose();
+    const { text, dictated } = current();
+    const words = { text, source: dictated ? "dictated" : "typed" } as const;
+    const saved = note
+      ? await submit("note.edit", { walkId: walk.id, noteId: note.id, ...words }, dropOnSave())
+      : await submit("note.add", { facilityId, ...subject, ...words }, dropOnSave());
     if (saved.ok) onClose();
     else setError(reasonOf(saved));
   }
 
   const footer = (
     <Row wrap>
-      {shown !== "" && (
-        <IconButton icon="trash-outline" label="Discard note" tone="danger" onPress={discard} />
+      {shown !== start.text && (
+        <IconButton
+          icon={note ? "arrow-undo-outline" : "trash-outline"}
+          label={note ? "Discard changes" : "Discard note"}
+          tone="danger"
+          onPress={discard}
+        />
       )}
       <Button
         kind={listening ? "danger" : "secondary"}

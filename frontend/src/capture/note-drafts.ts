@@ -5,6 +5,8 @@ import { subjectKey, type Subject } from "./subject";
 
 export interface NoteDraft {
   subject: Subject;
+  /** The saved note that this rewords. */
+  noteId?: string;
   title: string;
   text: string;
   dictated: boolean;
@@ -18,10 +20,10 @@ const EMPTY: Shelf = {};
 
 const shelfKey = (walkId: Subject["walkId"]) => `${walkId ?? "units"}:notes`;
 
-export function useNoteDraft(subject: Subject) {
+export function useNoteDraft(subject: Subject, noteId?: string) {
   const drafts = useDrafts();
   const key = shelfKey(subject.walkId);
-  const name = subjectKey(subject);
+  const name = noteId ?? subjectKey(subject);
   const [shelf] = useDraft(key, EMPTY);
 
   /** Dictation can hand over two phrases between renders, so edits start from what is stored. */
@@ -29,7 +31,8 @@ export function useNoteDraft(subject: Subject) {
 
   function shelfWith(draft: NoteDraft | null): Shelf {
     const next = { ...drafts.read<Shelf>(key) };
-    if (draft?.text) next[name] = draft;
+    // Without its draft, an edit that was emptied would fill with the saved text again.
+    if (draft?.text || draft?.noteId) next[name] = draft;
     else delete next[name];
     return next;
   }

@@ -1,7 +1,7 @@
 // What an unfinished walk holds about one item or door, and the buttons that add to it.
 import { useWalk } from "@/data";
 import { CaptureButtons } from "./capture-buttons";
-import { NoteList } from "./note-list";
+import { EditableNote } from "./editable-note";
 import { PhotoStrip } from "./photo-strip";
 import { subjectKey, type Subject } from "./subject";
 
@@ -13,7 +13,9 @@ export function WalkEvidence(props: { subject: Subject & { walkId: string }; abo
     <>
       <CaptureButtons {...props} />
       <PhotoStrip photos={live?.photos.filter(belongs) ?? []} removable />
-      <NoteList notes={live?.walk.notes.filter(belongs) ?? []} />
+      {live?.walk.notes.filter(belongs).map((note) => (
+        <EditableNote key={note.id} note={note} {...props} />
+      ))}
     </>
   );
 }

@@ -103,6 +103,7 @@ export function WalkInProgress({ live }: { live: LiveWalk }) {
       {note && (
         <NoteComposer
           subject={note.subject}
+          noteId={note.noteId}
           title={note.title}
           notice={note.notice}
           onClose={() => setNote(undefined)}

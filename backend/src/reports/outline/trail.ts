@@ -17,6 +17,8 @@ const COUNTED: Record<string, (count: number) => string> = {
   "walk.checkUnit": (count) => `Made ${plural(count, "door check")}`,
   "walk.undoCheck": (count) => `Undid ${plural(count, "door check")}`,
   "note.add": (count) => `Added ${plural(count, "note")}`,
+  "note.edit": (count) => `Made ${plural(count, "edit")} to notes`,
+  "note.remove": (count) => `Removed ${plural(count, "note")}`,
   "photo.upload": (count) => `Uploaded ${plural(count, "photo")}`,
   "photo.remove": (count) => `Removed ${plural(count, "photo")}`,
   "finding.resolve": (count) => `Resolved ${plural(count, "finding")}`,

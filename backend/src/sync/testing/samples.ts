@@ -62,6 +62,8 @@ function commandSamples(scene: Scene): { [Type in CommandType]: [Grant[], Comman
     "walk.finish": [["walks"], { walkId, photos: [{ id: photoId, unitId }] }],
     "walk.discard": [["walks"], { walkId }],
     "note.add": [REVIEW, { facilityId, walkId, unitId, text: "Damp", source: "typed" }],
+    "note.edit": [["walks"], { walkId, noteId: scene.noteId, text: "Wet", source: "typed" }],
+    "note.remove": [["walks"], { walkId, noteId: scene.noteId }],
     "photo.remove": [REVIEW, { facilityId, walkId, unitId, photoId }],
     "photo.lose": [REVIEW, { facilityId, walkId, unitId, photoId }],
     "finding.resolve": [REVIEW, { facilityId, findingId, note: "Fixed" }],

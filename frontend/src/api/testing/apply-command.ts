@@ -26,6 +26,9 @@ function applyInWalk(world: World, command: WalkCommand, user: User, facility: F
   const { data } = command;
   const unit = world.units.find(({ id }) => "unitId" in data && id === data.unitId);
   const before = unit && core.standingCheck(walk, unit.id);
+  if (core.isNoteChange(command)) {
+    world.put("note", core.changedNote(found(core.noteIn(walk, command.data.noteId)), command));
+  }
   core.applyToWalk(walk, command, user);
 
   const at = (unitId: string | null) => world.all("finding").filter((f) => f.unitId === unitId);

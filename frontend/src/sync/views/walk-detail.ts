@@ -85,12 +85,14 @@ export function walkDetailOf(store: Store, known: Known, fetched?: WalkDetail): 
   const unlogged = outstanding.filter(({ command }) => !logged.has(command.id));
   const ofWalk = <Item extends { walkId: string | null }>(items: Item[]) =>
     items.filter((item) => item.walkId === walkId);
+  // The feed's copy of a note that the trail knows of may be from before an edit.
+  const newNotes = ofWalk(notes).filter(({ id }) => !logged.has(id));
 
   const detail = base && {
     ...base,
     state: live?.state ?? base.state,
     photos,
-    notes: merged(base.notes, ofWalk(notes).reverse()),
+    notes: merged(base.notes, newNotes.reverse()),
     tasks: merged(base.tasks, ofWalk(tasks)),
     actions: merged(base.actions, ofWalk(actions).reverse()).filter((a) => a.type !== "contact"),
     audit: [...base.audit, ...unlogged.map((entry) => eventOf(entry, "walk", store.user))],
