@@ -1,5 +1,7 @@
 // Screens and the native side of src/device, once as iOS and once as Android. Files that end in
 // .test.ts need no React Native, and run under vitest.
+const { availableParallelism } = require("node:os");
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -9,4 +11,9 @@ const project = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
 });
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };
+module.exports = {
+  projects: [project("ios"), project("android")],
+  testTimeout: 60_000,
+  // The default on two cores is one.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+};

@@ -3,6 +3,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("wasm");
+// The default on two cores is one.
+config.maxWorkers = Math.max(2, config.maxWorkers);
 
 // A module runs when it is first used, so a cold start pays only for the screen that it shows.
 config.transformer.getTransformOptions = async () => ({
