@@ -61,7 +61,10 @@ export async function startFmsSimulators(options: Options = {}) {
   const controls = controlsOf(world);
 
   const servers: FastifyInstance[] = [];
-  const close = async () => void (await Promise.all(servers.map((server) => server.close())));
+  async function close() {
+    await Promise.all(servers.map((server) => server.close()));
+    world.close();
+  }
   async function listen(server: FastifyInstance) {
     const offset = servers.push(server) - 1;
     try {

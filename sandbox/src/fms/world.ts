@@ -22,7 +22,12 @@ export interface World {
   today(site: Site): number;
   /** Call after changing a site. */
   save(site: Site): void;
+  /** Writes what has yet to be written. */
+  close(): void;
 }
+
+/** The file is written whole, so a burst of changes must share one write or it stalls the demo. */
+const WRITE_DELAY_MS = 1_000;
 
 export function openWorld(specs: SiteSpec[], now: () => Date, dataDir?: string): World {
   const file = dataDir && join(dataDir, "fms.json");
@@ -31,7 +36,10 @@ export function openWorld(specs: SiteSpec[], now: () => Date, dataDir?: string):
     (spec) => kept.find((site) => isDeepStrictEqual(site.spec, spec)) ?? generateSite(spec, now()),
   );
 
+  let due: NodeJS.Timeout | undefined;
   function persist() {
+    clearTimeout(due);
+    due = undefined;
     if (!file) return;
     writeFileSync(`${file}.new`, JSON.stringify(sites));
     renameSync(`${file}.new`, file);
@@ -54,7 +62,8 @@ export function openWorld(specs: SiteSpec[], now: () => Date, dataDir?: string):
     today: (site) => dayAt(site.spec, now()),
     save(site) {
       site.changedAt = now().toISOString();
-      persist();
+      due ??= setTimeout(persist, WRITE_DELAY_MS).unref();
     },
+    close: () => due && persist(),
   };
 }
