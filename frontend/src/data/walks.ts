@@ -1,5 +1,5 @@
 // This phone's walks as they happen, and any one walk in full.
-import type { WalkDetail } from "@walkthrough/core";
+import type { WalkDetail, WalkSummary } from "@walkthrough/core";
 import { dequal } from "dequal";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { failedWith } from "@/api/api";
@@ -86,9 +86,9 @@ export function useWalkDetail(id: string) {
 export function useDownloads() {
   const engine = useEngine();
   return useMemo(() => {
-    const of = (kind: "pdf" | "csv") => async (walkId: string) => {
+    const of = (kind: "pdf" | "csv") => async (walk: WalkSummary) => {
       await engine.sender.sendNow();
-      const download = await downloadOf(engine.store, engine.link, walkId, kind);
+      const download = await downloadOf(engine.store, engine.link, walk, kind);
       void engine.poll();
       return download;
     };

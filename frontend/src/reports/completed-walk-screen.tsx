@@ -3,10 +3,11 @@ import { allQuestions, formatDateTime, type AuditNames, type WalkDetail } from "
 import { useMemo, useState } from "react";
 import { AuditTrail } from "@/audit/audit-trail";
 import { DetailHeader, EmptyState, ErrorState, LoadingState, Screen, Segments } from "@/components";
-import { useFacility, useWalkDetail } from "@/data";
+import { useFacility, useRecentWalks, useWalkDetail } from "@/data";
 import { AnswerList } from "./answer-list";
 import { DoorList } from "./door-list";
 import { ReportButtons } from "./report-buttons";
+import { WalkFigures } from "./walk-figures";
 import { WalkSummary, type LoadedWalk } from "./walk-summary";
 
 const PARTS = ["Summary", "Answers", "Doors", "Audit trail"] as const;
@@ -14,9 +15,11 @@ const PARTS = ["Summary", "Answers", "Doors", "Audit trail"] as const;
 export function CompletedWalkScreen({ id }: { id: string }) {
   const walk = useWalkDetail(id);
   const { detail, status, reload } = walk;
+  const row = useRecentWalks().find((one) => one.id === id);
   if (detail?.finishedAt) return <FinishedWalk walk={{ ...walk, detail }} />;
   return (
-    <Screen header={<DetailHeader title="Completed walk" />}>
+    <Screen header={row ? <Title walk={row} /> : <DetailHeader title="Completed walk" />}>
+      {row?.tally && <WalkFigures tally={row.tally} />}
       {status === "loading" && <LoadingState title="Loading the walk…" />}
       {status === "offline" && (
         <ErrorState
@@ -39,15 +42,19 @@ export function CompletedWalkScreen({ id }: { id: string }) {
   );
 }
 
+function Title({ walk }: { walk: Pick<WalkDetail, "templateName" | "startedAt" | "finishedAt"> }) {
+  const when = formatDateTime(walk.finishedAt ?? walk.startedAt, useFacility().timezone);
+  return <DetailHeader title={walk.templateName} subtitle={when} />;
+}
+
 function namesIn({ items, doors }: WalkDetail): AuditNames {
   const texts = new Map(allQuestions(items).map(({ id, text }) => [id, text]));
-  const numbers = new Map(doors.map(({ id, number }) => [id, number]));
-  return { item: (id) => texts.get(id), unit: (id) => numbers.get(id) };
+  const unit = (unitId: string) => doors.find(({ id }) => id === unitId)?.number;
+  return { item: (id) => texts.get(id), unit };
 }
 
 function FinishedWalk({ walk }: { walk: LoadedWalk }) {
   const { detail, photos } = walk;
-  const { timezone } = useFacility();
   const [part, setPart] = useState<(typeof PARTS)[number]>("Summary");
   const names = useMemo(() => namesIn(detail), [detail]);
   const absent = {
@@ -57,10 +64,7 @@ function FinishedWalk({ walk }: { walk: LoadedWalk }) {
 
   const header = (
     <>
-      <DetailHeader
-        title={detail.templateName}
-        subtitle={formatDateTime(detail.finishedAt ?? detail.startedAt, timezone)}
-      />
+      <Title walk={detail} />
       <Segments
         parts={PARTS.filter((name) => !absent[name]).map((name) => ({ name, value: name }))}
         value={part}
@@ -73,7 +77,7 @@ function FinishedWalk({ walk }: { walk: LoadedWalk }) {
       testID="completed-walk"
       header={header}
       scroll={part === "Summary"}
-      footer={<ReportButtons walkId={detail.id} />}
+      footer={<ReportButtons walk={detail} />}
     >
       {part === "Summary" && <WalkSummary walk={walk} names={names} />}
       {part === "Answers" && <AnswerList detail={detail} photos={photos} />}

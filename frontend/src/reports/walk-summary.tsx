@@ -2,19 +2,16 @@
 import {
   bySeverity,
   elapsedSeconds,
-  findingCount,
-  formatCount,
   formatDateTime,
   formatDuration,
   plural,
   type AuditNames,
-  type Tally,
   type WalkDetail,
 } from "@walkthrough/core";
 import { router } from "expo-router";
 import { useState } from "react";
 import { NoteComposer, NoteList, PhotoStrip } from "@/capture";
-import { Button, Card, FigureCard, Row, SectionTitle, ValueRow } from "@/components";
+import { Button, Card, SectionTitle, ValueRow } from "@/components";
 import { useAccess, useFacility, useUser, type useWalkDetail } from "@/data";
 import { ActionRow } from "@/delinquency/action-row";
 import { FindingRow } from "@/findings/finding-row";
@@ -24,6 +21,7 @@ import { AnswerCard, answerRows } from "./answer-list";
 import { DownloadButton } from "./download-button";
 import { EmailCard } from "./email-card";
 import { coverageOf, EMAIL_STATUSES, syncStatuses } from "./statuses";
+import { WalkFigures } from "./walk-figures";
 
 export type LoadedWalk = ReturnType<typeof useWalkDetail> & { detail: WalkDetail };
 
@@ -39,7 +37,7 @@ export function WalkSummary({ walk, names }: { walk: LoadedWalk; names: AuditNam
   return (
     <>
       <StatusRow testID="completed-state" aria-live="polite" statuses={statuses} />
-      {detail.tally && <Figures tally={detail.tally} />}
+      {detail.tally && <WalkFigures tally={detail.tally} />}
       <Capped title="Findings" items={[...detail.findings].sort(bySeverity)}>
         {(finding) => <FindingRow finding={finding} showUnit />}
       </Capped>
@@ -60,33 +58,8 @@ export function WalkSummary({ walk, names }: { walk: LoadedWalk; names: AuditNam
         {(action) => <ActionRow action={action} unitNumber={names.unit(action.unitId)} />}
       </Capped>
       <Corrections detail={detail} />
-      <DownloadButton walkId={detail.id} format="csv" kind="secondary" icon="grid-outline" />
+      <DownloadButton walk={detail} format="csv" kind="secondary" icon="grid-outline" />
     </>
-  );
-}
-
-function Figures({ tally }: { tally: Tally }) {
-  const findings = findingCount(tally);
-  const { urgent } = tally.findings;
-  return (
-    <Row>
-      {tally.doors + findings > 0 && (
-        <FigureCard
-          label="Findings"
-          figure={formatCount(findings)}
-          caption={findings ? `${formatCount(urgent)} urgent` : "Nothing wrong"}
-          tone={urgent ? "danger" : findings ? "warning" : "accent"}
-        />
-      )}
-      {tally.items > 0 && (
-        <FigureCard
-          label="Failed"
-          figure={formatCount(tally.fail)}
-          caption={`${formatCount(tally.pass)} passed · ${formatCount(tally.na)} N/A`}
-          tone={tally.fail ? "danger" : "accent"}
-        />
-      )}
-    </Row>
   );
 }
 

@@ -8,6 +8,7 @@ import {
   type Checked,
   type Template,
   type WalkDetail,
+  type WalkSummary,
 } from "@walkthrough/core";
 import type { z } from "zod";
 import { refusedWith } from "../../api/api";
@@ -65,18 +66,17 @@ export async function archiveWalk(store: Store, detail: WalkDetail): Promise<voi
 
 const MIME_TYPES = { pdf: "application/pdf", csv: "text/csv" };
 
-export function downloadOf(store: Store, link: Link, walkId: string, kind: "pdf" | "csv") {
+export function downloadOf(store: Store, link: Link, walk: WalkSummary, kind: "pdf" | "csv") {
   return outcomeOf(async () => {
-    const unsent = store.queue.withKey(walkId).filter(isUnsent);
+    const unsent = store.queue.withKey(walk.id).filter(isUnsent);
     if (unsent.some(({ command }) => command.type === "walk.finish")) {
       throw refusal("This walk has not reached the server yet. Connect and try again.");
     }
-    const walk = await link.call((api) => api.walk(walkId));
-    const report = kind === "pdf" && (await link.call((api) => api.makeReport(walkId)));
+    const report = kind === "pdf" && (await link.call((api) => api.makeReport(walk.id)));
     const facility = authorize(store, walk.facilityId, "reviewWalks");
     const stem = fileStem(facility, { ...walk, finishedAt: finishTimeOf(walk) });
     return {
-      ...link.address(report ? `/reports/${report.id}/pdf` : `/walks/${walkId}/csv`),
+      ...link.address(report ? `/reports/${report.id}/pdf` : `/walks/${walk.id}/csv`),
       fileName: report ? `${stem}_r${report.revision}.pdf` : `${stem}.csv`,
       mimeType: MIME_TYPES[kind],
     };
