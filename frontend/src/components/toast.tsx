@@ -1,12 +1,14 @@
 // Short messages at the top of the screen, clear of the buttons that a walker is pressing.
-// One lies over the back button, so a tap puts it away.
-import { AccessibilityInfo, Pressable } from "react-native";
+// One leaves Back free, which is often the next thing pressed, and a tap puts it away.
+import { AccessibilityInfo, Pressable, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { radius, size, space, themedStyles, usePalette, type Tone } from "@/theme";
 import { TONE_ICONS } from "./banner";
 import { Icon } from "./icon";
 import { Text } from "./text";
+
+const ROOM_FOR_BACK = space.lg + size.target + space.xs;
 
 function show(tone: Tone, message: string, visibilityTime: number) {
   Toast.show({ type: "notice", text1: message, props: { tone }, visibilityTime });
@@ -28,6 +30,7 @@ export function ToastHost() {
 function Notice({ text1, isVisible, hide, props: { tone } }: ToastConfigParams<{ tone: Tone }>) {
   const styles = useStyles();
   const { tones } = usePalette();
+  const width = useWindowDimensions().width - ROOM_FOR_BACK - space.sm;
   // The library only moves a hidden toast off the screen, where screen readers still find it.
   if (!isVisible) return null;
   return (
@@ -35,7 +38,7 @@ function Notice({ text1, isVisible, hide, props: { tone } }: ToastConfigParams<{
       role="alert"
       tabIndex={-1}
       onPress={() => hide()}
-      style={[styles.toast, { borderColor: tones[tone].ink }]}
+      style={[styles.toast, { width, borderColor: tones[tone].ink }]}
     >
       <Icon name={TONE_ICONS[tone]} size={22} tone={tone} />
       <Text variant="strong" maxFontSizeMultiplier={1.5}>
@@ -50,7 +53,8 @@ const useStyles = themedStyles(({ raised }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    width: "92%",
+    marginLeft: ROOM_FOR_BACK,
+    marginRight: space.sm,
     maxWidth: size.dialog,
     padding: space.lg,
     borderRadius: radius.lg,
