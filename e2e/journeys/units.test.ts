@@ -108,7 +108,15 @@ it("marks only the overlocked row after scrolling, and acts on the unit that it 
   await eventually(() => inFms(number).overlocked).toBe(true);
   await phone.tap("Home", "tab");
   await phone.tap(/Delinquency/);
-  await phone.control("Overlock").first().click();
+  const offer = phone.control("Overlock").first();
+  const scrollOn = async () => {
+    await phone.page.mouse.move(400, 500);
+    await phone.page.mouse.wheel(0, 200);
+    return offer.isVisible();
+  };
+  await eventually(scrollOn).toBe(true);
+  await offer.evaluate((button) => button.scrollIntoView({ block: "center" }));
+  await offer.click();
   const asked = /^Overlock (.+)\?$/.exec(await phone.text(/^Overlock .+\?$/).innerText())![1]!;
   const other = (await unitsNow()).find(({ status }) => status === "occupied")!.number;
   const top = async () => (await phone.text(new RegExp(`^${asked} · `)).boundingBox())!.y;

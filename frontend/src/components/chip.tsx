@@ -18,7 +18,8 @@ interface Props extends Omit<TouchableProps, "children"> {
 export function Chip({ label, selected, icon, menu, style, ...rest }: Props) {
   const styles = useStyles();
   const { text, tones } = usePalette();
-  const color = selected ? tones.accent.ink : text;
+  const tone = selected ? "accent" : undefined;
+  const color = tone ? tones[tone].ink : text;
   const checkable = selected !== undefined && !menu;
   return (
     <Touchable
@@ -29,7 +30,7 @@ export function Chip({ label, selected, icon, menu, style, ...rest }: Props) {
       style={[styles.chip, selected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="control" centered style={{ color }}>
+      <Text variant="control" tone={tone} centered>
         {label}
       </Text>
       {menu && <Icon name="caret-down" size={12} color={color} />}

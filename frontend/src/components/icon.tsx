@@ -1,5 +1,6 @@
 // Icons, bare or in a tinted circle. They decorate a word, so screen readers skip them.
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { radius, useInks, useTints, type Tone } from "@/theme";
 
@@ -12,7 +13,12 @@ interface Props {
 }
 
 /** The library's own component asks at every mount whether its font has loaded. Ours has. */
-export function Icon({ name, size = 20, tone, color }: Props & { color?: string }) {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone,
+  color,
+}: Props & { color?: string }) {
   const ink = useInks()[tone ?? "muted"];
   return (
     <Text
@@ -23,15 +29,15 @@ export function Icon({ name, size = 20, tone, color }: Props & { color?: string 
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
-}
+});
 
-export function RoundIcon({ name, size = 40, tone = "accent" }: Props) {
+export const RoundIcon = memo(function RoundIcon({ name, size = 40, tone = "accent" }: Props) {
   return (
     <View style={[styles.circle, useTints()[tone], { width: size, height: size }]}>
       <Icon name={name} size={size / 2} tone={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" },

@@ -11,7 +11,7 @@ export { DateField } from "./date-field";
 export { Field, FieldError } from "./field";
 export { DetailHeader, ListHeader } from "./headers";
 export { Icon, RoundIcon, type IconName } from "./icon";
-export { Column, ListGap, Row } from "./layout";
+export { Column, Row } from "./layout";
 export { ListRow } from "./list-row";
 export { Overlay, Sheet } from "./overlay";
 export { PaletteButton } from "./palette-button";

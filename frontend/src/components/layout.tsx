@@ -16,11 +16,6 @@ export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }) {
   return <Column {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
-/** The gap between the rows of a FlashList. */
-export function ListGap() {
-  return <View style={styles.gap} />;
-}
-
 const gaps = StyleSheet.create(
   Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
 );
@@ -29,5 +24,4 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center" },
   wrap: { flexWrap: "wrap" },
-  gap: { height: space.sm },
 });

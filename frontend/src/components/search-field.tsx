@@ -1,5 +1,5 @@
 // A search box that reports its text once typing pauses.
-import { use, useState } from "react";
+import { memo, use, useState } from "react";
 import { TextInput, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import { fonts, radius, size, space, themedStyles, usePalette } from "@/theme";
@@ -18,7 +18,12 @@ interface Props {
   testID?: string;
 }
 
-export function SearchField({ label, onSearch, onEnter, ...input }: Props) {
+export const SearchField = memo(function SearchField({
+  label,
+  onSearch,
+  onEnter,
+  ...input
+}: Props) {
   const styles = useStyles();
   const { muted, dark } = usePalette();
   const [text, setText] = useState("");
@@ -63,7 +68,7 @@ export function SearchField({ label, onSearch, onEnter, ...input }: Props) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ card, border, text }) => ({
   box: { justifyContent: "center" },

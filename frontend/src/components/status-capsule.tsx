@@ -1,4 +1,5 @@
 // A state in a word and a colour.
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius, space, useTints, type Tone } from "@/theme";
 import { Icon, type IconName } from "./icon";
@@ -10,7 +11,7 @@ export interface Status {
   icon?: IconName;
 }
 
-export function StatusCapsule({ label, tone, icon }: Status) {
+export const StatusCapsule = memo(function StatusCapsule({ label, tone, icon }: Status) {
   const tint = useTints()[tone];
   // The outer row keeps the capsule at its own size in a column and centred in a row.
   return (
@@ -23,7 +24,7 @@ export function StatusCapsule({ label, tone, icon }: Status) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   holder: { flexDirection: "row", maxWidth: "100%" },

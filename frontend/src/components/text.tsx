@@ -1,5 +1,5 @@
 // All text in the app: one of the theme's styles, in the palette's colours.
-import { use } from "react";
+import { memo, use } from "react";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { textStyles, useInks, type Tone } from "@/theme";
 import { TextScaleLimit } from "./pinned";
@@ -20,7 +20,7 @@ const SCALE_LIMITS: Partial<Record<keyof typeof textStyles, number>> = {
   figure: 1.5,
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   tone,
   muted = variant === "caption",
@@ -36,7 +36,7 @@ export function Text({
       style={[styles[variant], styles.wraps, centered && styles.centered, ink, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...textStyles,

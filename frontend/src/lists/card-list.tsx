@@ -1,8 +1,8 @@
 // A virtual list of cards. Its rows are reused as it scrolls, so they must hold no state.
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
-import { StyleSheet } from "react-native";
-import { Column, IconButton, ListGap, PullToRefresh, type Refresher } from "@/components";
+import { StyleSheet, View } from "react-native";
+import { Column, IconButton, PullToRefresh, type Refresher } from "@/components";
 import { space } from "@/theme";
 import { ListCell } from "./list-cell";
 
@@ -19,6 +19,13 @@ const idOf = ({ id }: { id: string }) => id;
 // Left on, a row that arrives at the top or a cleared filter would leave the list mid-way down.
 const FROM_THE_TOP = { disabled: true };
 
+/** A search redraws the rows kept ready out of view too. FlashList keeps twice this height. */
+const DRAW_DISTANCE = 150;
+
+// Always the same element, so that a reused row doesn't draw it again.
+const GAP = <View style={{ height: space.sm }} />;
+const Gap = () => GAP;
+
 export function CardList<Item extends { id: string }>(props: Props<Item>) {
   const { header, refresher, query, ref, ...list } = props;
   const own = useRef<FlashListRef<Item>>(null);
@@ -29,7 +36,8 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
       ref={own}
       keyExtractor={idOf}
       CellRendererComponent={ListCell}
-      ItemSeparatorComponent={ListGap}
+      ItemSeparatorComponent={Gap}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_TOP}

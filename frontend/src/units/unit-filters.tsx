@@ -8,9 +8,10 @@ import {
   type UnitFilter,
   type UnitStatus,
 } from "@walkthrough/core";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Button, Chip, ChipRow, IconButton, Sheet } from "@/components";
 import { MultiChoiceField, toggled } from "@/forms/multi-choice-field";
+import { useSteadyCallback } from "@/hooks/use-steady-callback";
 
 export const NO_CHOICES: Required<Omit<UnitFilter, "search">> & { unchecked: boolean } = {
   statuses: [],
@@ -36,6 +37,9 @@ export function UnitFilters({ units, choices, onChange, inWalk }: Props) {
   const unchecked = inWalk && choices.unchecked;
   const change = (part: Partial<Choices>) => onChange({ ...choices, ...part });
   const places = [...sizes, ...buildings.map(buildingName)];
+  const toggle = useSteadyCallback((status: UnitStatus) =>
+    change({ statuses: toggled(statuses, status) }),
+  );
   const close = () => setSheet(false);
   return (
     <>
@@ -63,11 +67,11 @@ export function UnitFilters({ units, choices, onChange, inWalk }: Props) {
           />
         )}
         {STATUSES.map((status) => (
-          <Chip
+          <StatusChip
             key={status}
-            label={UNIT_STATUS_NAMES[status]}
+            status={status}
             selected={statuses.includes(status)}
-            onPress={() => change({ statuses: toggled(statuses, status) })}
+            onPress={toggle}
           />
         ))}
       </ChipRow>
@@ -93,6 +97,17 @@ export function UnitFilters({ units, choices, onChange, inWalk }: Props) {
     </>
   );
 }
+
+const StatusChip = memo(function StatusChip(props: {
+  status: UnitStatus;
+  selected: boolean;
+  onPress: (status: UnitStatus) => void;
+}) {
+  const { status, selected, onPress } = props;
+  return (
+    <Chip label={UNIT_STATUS_NAMES[status]} selected={selected} onPress={() => onPress(status)} />
+  );
+});
 
 interface BuildingsProps {
   units: readonly Unit[];
