@@ -33,7 +33,7 @@ export function EditableNote({ note, subject, about }: Props) {
     <Row>
       <Column gap="xs" style={styles.words}>
         <NoteList notes={[note]} />
-        {draft && <StatusCapsule label="Changes not saved yet" tone="warning" />}
+        {draft && <StatusCapsule label="Edit not saved" tone="warning" />}
       </Column>
       <IconButton icon="pencil-outline" label="Edit note" onPress={() => setEditing(true)} />
       <IconButton icon="trash-outline" label="Remove note" onPress={remove} />

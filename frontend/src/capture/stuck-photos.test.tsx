@@ -13,7 +13,7 @@ async function withTwoFailed(url: "/" | "/sync") {
   const app = await walking("Opening");
   app.server.intercept = ({ name, answer }) =>
     name === "uploadPhoto" ? Promise.reject(refuse("invalid", REASON)) : answer();
-  await taps("Photo", "Take photo", "Another", "Take photo", "Done");
+  await taps("Photo", "Take photo", "Another", "Take photo", "Done", "Back");
   await app.sync();
   app.server.intercept = ({ answer }) => answer();
   await act(async () => router.navigate(url));

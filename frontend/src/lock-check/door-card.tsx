@@ -19,6 +19,8 @@ import type { Door } from "./use-door";
 import { useShortWindow } from "./use-short-window";
 
 const MOST_LARGE_CHARACTERS = 6;
+/** The number is the last thing on the card to give up size. */
+const HEIGHT_FOR_LARGE_NUMBER = 690;
 
 /** The usual door is plain, so that any other stands out in a run of them. */
 const LOCK_LOOKS: Record<ExpectedLock, { icon: IconName; tone?: Tone }> = {
@@ -41,6 +43,7 @@ export function DoorCard({ door, check, ...on }: Props) {
   const onDetails = useSteadyCallback(on.onDetails);
   const short = useShortWindow();
   const name = doorName(unit);
+  const small = useShortWindow(HEIGHT_FOR_LARGE_NUMBER) || name.length > MOST_LARGE_CHARACTERS;
   const lock = prompt ? LOCK_LOOKS[prompt.expected] : GONE_LOOK;
   const { icon, tone } = prompt?.removalReason ? REMOVAL_LOOK : lock;
   const facts = unit && [unit.sizeLabel, UNIT_STATUS_NAMES[unit.status]].filter(Boolean);
@@ -52,7 +55,7 @@ export function DoorCard({ door, check, ...on }: Props) {
         </Text>
         <Text
           testID="door-number"
-          variant={short || name.length > MOST_LARGE_CHARACTERS ? "figure" : "display"}
+          variant={small ? "figure" : "display"}
           maxFontSizeMultiplier={1.15}
           centered
         >

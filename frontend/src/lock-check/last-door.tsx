@@ -41,6 +41,7 @@ export function LastDoor({ check, onDetails }: Props) {
         {found && short && (
           <IconButton
             icon="camera-outline"
+            tone={tone}
             label="Photo, note or task for this finding"
             onPress={() => onDetails(unitId)}
           />

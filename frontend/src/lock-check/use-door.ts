@@ -2,7 +2,6 @@
 import {
   doorCheck,
   doorPrompt,
-  doorsAhead,
   END_OF_ROUTE,
   headingTo,
   verdictOn,
@@ -12,14 +11,12 @@ import { useFacility, useFindings, useUnitsById } from "@/data";
 import { haptics } from "@/device/haptics";
 import { useOpenWalk } from "@/walks/open-walk";
 
-const DOORS_PREVIEWED = 3;
-
 export function useDoor() {
-  const { walk, place, moveTo, save } = useOpenWalk();
+  const { walk, place, doorIds, moveTo, save } = useOpenWalk();
   const facility = useFacility();
   const units = useUnitsById();
 
-  const [unitId, ...ahead] = doorsAhead(walk, place.heading, 1 + DOORS_PREVIEWED);
+  const [unitId, ...ahead] = doorIds;
   const unit = unitId ? units.get(unitId) : undefined;
   const findings = useFindings().filter((finding) => finding.unitId === unitId);
   const goTo = (id: string) => moveTo({ heading: headingTo(walk, id, place.heading.reversed) });

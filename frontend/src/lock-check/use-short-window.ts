@@ -5,8 +5,8 @@ import { useLargeText } from "@/hooks/use-large-text";
 
 const ROOMY_HEIGHT = 750;
 
-export function useShortWindow(): boolean {
+export function useShortWindow(enough = ROOMY_HEIGHT): boolean {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  return useLargeText() || height - top - bottom < ROOMY_HEIGHT;
+  return useLargeText() || height - top - bottom < enough;
 }

@@ -80,6 +80,20 @@ it("reopens a walk whose Finish the server refused, with the reason", async () =
   see("Not today");
 });
 
+it("starts in the walk that the app was killed in, but not in one that was left", async () => {
+  const app = await walking("Opening");
+  const walk = screen.getPathname();
+  await tap("Pass");
+  await app.restart();
+  expect(screen.getPathname()).toBe(walk);
+
+  await app.restart("/tasks");
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Home" })));
+  await taps("Resume at item 2", "Back");
+  await app.restart();
+  expect(screen.getPathname()).toBe("/");
+});
+
 it("keeps a walk on Back, and discards it only after a confirmation", async () => {
   const app = await walking("Opening");
   await taps("Pass", "Back", "Resume at item 2");

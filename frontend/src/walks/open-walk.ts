@@ -8,6 +8,8 @@ interface OpenWalk {
   walk: Walk;
   tally: Tally;
   place: Place;
+  /** The door at hand, and the next few. */
+  doorIds: string[];
   moveTo: (change: Partial<Place>) => void;
   save: Save;
 }

@@ -20,14 +20,18 @@ import { useSteadyCallback } from "@/hooks/use-steady-callback";
 import { LockCheck } from "@/lock-check/lock-check";
 import { Checklist } from "./checklist";
 import { FinishSheet } from "./finish-sheet";
+import { useKeptInFront } from "./in-front";
 import { OpenWalkContext } from "./open-walk";
 import { currentRow, usePlace, type Place } from "./place";
 import { useTapSaver } from "./use-tap-saver";
 import { WalkHeader } from "./walk-header";
 
+const DOORS_IN_VIEW = 4;
+
 export function WalkInProgress({ live }: { live: LiveWalk }) {
   useStayAwake();
   const { walk, template, photos, finishRefusal } = live;
+  useKeptInFront(walk.id);
   const [place, setPlace] = usePlace(walk);
   const [cameraDenied] = useCameraDenied(walk.id);
   const { save, failure } = useTapSaver();
@@ -42,7 +46,8 @@ export function WalkInProgress({ live }: { live: LiveWalk }) {
   const needs = itemNeeds(walk, { photos, cameraDenied });
   const rows = checklistOf(walk);
   const row = place.view === "checklist" ? currentRow(rows, place) : undefined;
-  const door = useUnit(row ? null : doorsAhead(walk, place.heading, 1)[0]);
+  const doorIds = row ? [] : doorsAhead(walk, place.heading, DOORS_IN_VIEW);
+  const door = useUnit(doorIds[0]);
   const title = door?.building ? buildingName(door.building) : template.name;
   // The red lasts until the walker gets going again, so a stray tap on Finish doesn't stain the walk.
   if (needs.size < block.needs) setBlock({ ...block, needs: 0 });
@@ -86,7 +91,7 @@ export function WalkInProgress({ live }: { live: LiveWalk }) {
     [walk.id, title, failure, finishRefusal, toGo, finish],
   );
   return (
-    <OpenWalkContext value={{ walk, tally, place, moveTo, save }}>
+    <OpenWalkContext value={{ walk, tally, place, doorIds, moveTo, save }}>
       {row ? (
         <Checklist
           header={header}

@@ -7,7 +7,6 @@ import {
   startWalk,
   type Template,
   type Walk,
-  type WalkCommand,
   type WalkSummary,
 } from "@walkthrough/core";
 import { isRejected, isUnsent, type Entry } from "../store/queue";
@@ -29,16 +28,11 @@ export interface LiveWalk {
 
 interface Fold {
   walk: Walk;
-  commands: WalkCommand[];
+  entries: readonly Entry[];
 }
 
 /** A rejected command counts for nothing here, just as on the server. */
-function commandsOf(entries: readonly Entry[]): WalkCommand[] {
-  return entries
-    .filter((entry) => !isRejected(entry))
-    .map(({ command }) => command)
-    .filter(isWalkCommand);
-}
+const counted = (entry: Entry | undefined) => (entry && !isRejected(entry) ? entry.command : null);
 
 export function foldedWalk(store: Store, walkId: string): Walk | undefined {
   const entries = store.queue.withKey(walkId);
@@ -47,16 +41,17 @@ export function foldedWalk(store: Store, walkId: string): Walk | undefined {
   if (!template || start?.type !== "walk.start") return undefined;
 
   return store.derive<Fold>(`fold ${walkId}`, [entries], (last) => {
-    const commands = commandsOf(entries);
-    const earlier = last?.commands.every((one, index) => one === commands[index]) ? last : null;
-    if (earlier?.commands.length === commands.length) return earlier;
+    const stands = (entry: Entry, index: number) => counted(entry) === counted(entries[index]);
+    const earlier = last?.entries.every(stands) ? last : null;
+    if (earlier && earlier.entries.length >= entries.length) return earlier;
 
     const walk = earlier ? copyWalk(earlier.walk) : startWalk(start, template.items, store.user.id);
-    for (const command of commands.slice(earlier?.commands.length)) {
+    for (const command of entries.slice(earlier?.entries.length).map(counted)) {
+      if (!command || !isWalkCommand(command)) continue;
       // A retried answer can stand behind Finish, where the server will refuse it.
       if (isUnfinished(walk) || command.type === "note.add") applyToWalk(walk, command, store.user);
     }
-    return { walk, commands };
+    return { entries, walk };
   }).walk;
 }
 
