@@ -45,7 +45,7 @@ export function NoteComposer({ subject, noteId, title, dictate, notice, onClose 
   const current = () => latest() ?? start;
 
   function write(text: string, dictated = current().dictated) {
-    keep({ subject, noteId, title, text, dictated, open: true });
+    keep(text === note?.text ? null : { subject, noteId, title, text, dictated, open: true });
     setError(undefined);
   }
 

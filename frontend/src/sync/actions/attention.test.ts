@@ -87,6 +87,39 @@ describe("what the server refuses", () => {
     expect(walk(walkId).walk).toEqual(server.walks.get(walkId)?.walk);
   });
 
+  async function withNote() {
+    const site = await onSite();
+    const walkId = await site.answeredWalk();
+    const note = { walkId, text: "First", source: "typed" } as const;
+    const noteId = await site.phone.save("note.add", { ...note, facilityId: "north" });
+    const edit = (text: string) => site.phone.save("note.edit", { ...note, noteId, text });
+    return { site, walkId, edit };
+  }
+
+  it("retries a note's edit together with the Finish that was refused after it", async () => {
+    const { site, walkId, edit } = await withNote();
+    const refused = [await edit("Second"), await site.phone.save("walk.finish", { walkId })];
+    await refusing(site, ...refused);
+
+    await retryRejected(site.phone.store, attentionOf(site.phone.store).at(-1)!.id);
+    await site.clock.advance(SECOND);
+    expect(site.server.detail(walkId)).toMatchObject({
+      state: "synced",
+      notes: [{ text: "Second" }],
+    });
+  });
+
+  it("never lets Retry put a note's old words over newer ones", async () => {
+    const { site, walkId, edit } = await withNote();
+    const old = await edit("Second");
+    await edit("Third");
+    await refusing(site, old);
+
+    expect((await retryRejected(site.phone.store, old)).ok).toBe(false);
+    await site.clock.advance(SECOND);
+    expect(site.server.detail(walkId).notes).toMatchObject([{ text: "Third" }]);
+  });
+
   it("never lets Retry put an old answer, check, edit or overlock over a newer one", async () => {
     const site = await onSite();
     const { phone, server, clock, start, answer, check, task, act } = site;

@@ -19,6 +19,9 @@ function subjectOf({ id, type, data }: Command): string {
     case "walk.checkUnit":
     case "walk.undoCheck":
       return `door ${data.unitId}`;
+    case "note.edit":
+    case "note.remove":
+      return `note ${data.noteId}`;
     case "delinquency.act":
       return data.type === "contact" ? id : "overlock";
     case "hold.set":

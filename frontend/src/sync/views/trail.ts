@@ -1,5 +1,5 @@
 // The phone's own commands as lines of an audit trail, until the server's lines take their place.
-import type { Actor, AuditEvent } from "@walkthrough/core";
+import { isNoteChange, type Actor, type AuditEvent } from "@walkthrough/core";
 import { isOutstanding, isUnsent, type Entry } from "../store/queue";
 import type { Store } from "../store/store";
 
@@ -22,7 +22,11 @@ export function eventOf(entry: Entry, entityType: string, actor: Actor): AuditEv
 
 /** Newest first. */
 export function localTrailOf(store: Store, unitId: string): AuditEvent[] {
-  const isAboutUnit = ({ command: { data } }: Entry) => "unitId" in data && data.unitId === unitId;
+  function isAboutUnit({ command }: Entry): boolean {
+    if (!isNoteChange(command)) return "unitId" in command.data && command.data.unitId === unitId;
+    const added = store.queue.about("note").find((one) => one.command.id === command.data.noteId);
+    return added !== undefined && isAboutUnit(added);
+  }
   return store.derive(`trail ${unitId}`, [store.queue.all], () =>
     store.queue.all
       .filter((entry) => isOutstanding(entry) && isAboutUnit(entry))

@@ -1,5 +1,5 @@
 // Work that the server does not have: what is waiting, and what it has refused.
-import { allQuestions, describeCommand, holdsBack, plural } from "@walkthrough/core";
+import { allQuestions, describeCommand, holdsBack, isWalkCommand, plural } from "@walkthrough/core";
 import { isRejected, isUnsent, type Entry } from "../store/queue";
 import type { Store } from "../store/store";
 import { pendingUploadsOf } from "./photos";
@@ -37,7 +37,7 @@ function describe(store: Store, { command, key, facilityId }: Entry): string {
 export function groupOf(store: Store, first: Entry): Entry[] {
   const siblings = store.queue.withKey(first.key);
   if (holdsBack(first.command, "rejected")) return siblings.filter(isUnsent);
-  const isTap = ({ command }: Entry) => command.type.startsWith("walk.");
+  const isTap = ({ command }: Entry) => isWalkCommand(command) && command.type !== "note.add";
   if (!isTap(first)) return [first];
   return siblings.filter((entry) => isTap(entry) && entry.reason === first.reason);
 }
