@@ -32,11 +32,13 @@ describe("the facility's time", () => {
     ["monthly", "2027-01-01T03:00:00Z", true],
     ["monthly", "2027-01-01T13:00:00Z", false],
   ] as const)("decides whether a %s walk finished at %s is due", (frequency, finishedAt, due) => {
-    const after = (doorsChecked: number) => {
-      const walk = { finishedAt, tally: { doors: 9, doorsChecked } };
-      return dueState(frequency, [walk], "2027-01-06T15:00:00Z", "America/New_York");
+    const after = (...counts: number[]) => {
+      const walks = counts.map((n) => ({ finishedAt, tally: { doors: 100, doorsChecked: n } }));
+      return dueState(frequency, walks, "2027-01-06T15:00:00Z", "America/New_York");
     };
-    expect([after(9), after(8)]).toEqual(due ? ["due", "due"] : [null, "partly_done"]);
+    expect([after(98), after(60, 40), after(60)]).toEqual(
+      due ? ["due", "due", "due"] : [null, null, "partly_done"],
+    );
   });
 });
 

@@ -14,7 +14,12 @@ interface PastWalk {
   tally: Pick<Tally, "doors" | "doorsChecked"> | null;
 }
 
-/** `walks` are everyone's of this template. One that left doors unchecked does only part. */
+/** A few doors can't be reached on most days, and that is no reason to walk again. */
+const ENOUGH_OF_THE_DOORS = 0.95;
+
+const shareOf = ({ tally }: PastWalk) => (tally?.doors ? tally.doorsChecked / tally.doors : 1);
+
+/** `walks` are everyone's of this template. Two people may each have taken a part of the doors. */
 export function dueState(
   frequency: Frequency | null,
   walks: readonly PastWalk[],
@@ -26,5 +31,6 @@ export function dueState(
   const current = period(now);
   const done = walks.filter(({ finishedAt }) => finishedAt && period(finishedAt) === current);
   if (done.length === 0) return "due";
-  return done.some(({ tally }) => tally?.doorsChecked === tally?.doors) ? null : "partly_done";
+  const share = done.reduce((sum, walk) => sum + shareOf(walk), 0);
+  return share < ENOUGH_OF_THE_DOORS ? "partly_done" : null;
 }

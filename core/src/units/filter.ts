@@ -65,9 +65,10 @@ function searchUnits<Row extends Unit>(units: readonly Row[], search: string): r
     else if (words.every((word) => text.includes(word))) partial.push(unit);
   });
   const found = exact.concat(lettered, partial);
+  if (found.length > 0) return found;
   // `007` and `7` can be two units, so the zeros of `B012` are dropped only as a last resort.
-  const unpadded = search.replace(/(^|\D)0+(?=\d)/g, "$1");
-  return found.length || unpadded === search ? found : searchUnits(units, unpadded);
+  const unpadded = wholeNumber.replace(/(\D)0+(?=\d)/g, "$1");
+  return units.filter((_, index) => texts[index]?.startsWith(unpadded));
 }
 
 /** The unit that a search leaves no doubt about: its only match, or the one with that number. */

@@ -55,7 +55,7 @@ describe("unit filters", () => {
   });
 
   it("reads B012 as B12, unless a unit has those zeros", () => {
-    const doors = ["B12", "7", "007"].map((number) => aUnit({ number }));
+    const doors = ["B120", "B12", "7", "007"].map((number) => aUnit({ number }));
     expect(numbers(filterUnits(doors, { search: "B012" }))).toEqual(["B12"]);
     expect(numbers(filterUnits(doors, { search: "007" }))).toEqual(["007"]);
   });
