@@ -1,5 +1,11 @@
 // A finished walk: its summary, answers, doors and audit trail, and the ways to pass it on.
-import { allQuestions, formatDateTime, type AuditNames, type WalkDetail } from "@walkthrough/core";
+import {
+  allQuestions,
+  formatDateTime,
+  isUnfinished,
+  type AuditNames,
+  type WalkDetail,
+} from "@walkthrough/core";
 import { useMemo, useState } from "react";
 import { AuditTrail } from "@/audit/audit-trail";
 import { DetailHeader, EmptyState, ErrorState, LoadingState, Screen, Segments } from "@/components";
@@ -31,7 +37,10 @@ export function CompletedWalkScreen({ id }: { id: string }) {
       {status === "not_found" && (
         <EmptyState icon="help" title="Walk not found" help="It may belong to another facility." />
       )}
-      {status === "ready" && (
+      {detail?.state === "discarded" && (
+        <EmptyState icon="trash-outline" title="This walk was discarded" help="It has no report." />
+      )}
+      {detail && isUnfinished(detail) && (
         <EmptyState
           icon="footsteps-outline"
           title="This walk isn't finished"

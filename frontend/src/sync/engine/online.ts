@@ -73,6 +73,8 @@ export function downloadOf(store: Store, link: Link, walk: WalkSummary, kind: "p
       throw refusal("This walk has not reached the server yet. Connect and try again.");
     }
     const report = kind === "pdf" && (await link.call((api) => api.makeReport(walk.id)));
+    // The download itself can't tell a Wi-Fi login page, or an ended session, from the file.
+    if (!report) await link.call((api) => api.me());
     const facility = authorize(store, walk.facilityId, "reviewWalks");
     const stem = fileStem(facility, { ...walk, finishedAt: finishTimeOf(walk) });
     return {
