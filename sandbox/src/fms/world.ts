@@ -44,6 +44,14 @@ export function openWorld(specs: SiteSpec[], now: () => Date, dataDir?: string):
     writeFileSync(`${file}.new`, JSON.stringify(sites));
     renameSync(`${file}.new`, file);
   }
+  function persistLater() {
+    try {
+      persist();
+    } catch (error) {
+      // Thrown from a timer, a full disk would end the demo's server too.
+      console.warn(`The simulators' sites were not saved. ${error}`);
+    }
+  }
   if (dataDir) mkdirSync(dataDir, { recursive: true });
   persist();
 
@@ -62,7 +70,7 @@ export function openWorld(specs: SiteSpec[], now: () => Date, dataDir?: string):
     today: (site) => dayAt(site.spec, now()),
     save(site) {
       site.changedAt = now().toISOString();
-      due ??= setTimeout(persist, WRITE_DELAY_MS).unref();
+      due ??= setTimeout(persistLater, WRITE_DELAY_MS).unref();
     },
     close: () => due && persist(),
   };
