@@ -22,6 +22,13 @@ function listOf(column: PgColumn, values: unknown[]): SQL {
   return sql`json_array_elements_text(${JSON.stringify(list)})::${sql.raw(column.getSQLType())}`;
 }
 
+const sqlNames = new Map<string, string>();
+
+function sqlName(key: string): string {
+  if (!sqlNames.has(key)) sqlNames.set(key, toSnakeCase(key));
+  return sqlNames.get(key)!;
+}
+
 /** Most of a batch's columns hold one value throughout, which is then sent and parsed only once. */
 function byColumn(table: PgTable, rows: readonly Record<string, unknown>[]) {
   const shared: Record<string, unknown> = {};
@@ -30,8 +37,8 @@ function byColumn(table: PgTable, rows: readonly Record<string, unknown>[]) {
   for (const [key, column] of Object.entries<PgColumn>(getTableColumns(table))) {
     if (column.hasDefault && !(key in first)) continue;
     const values = rows.map((row) => row[key]);
-    if (values.every((value) => value === values[0])) shared[toSnakeCase(key)] = values[0];
-    else lists[toSnakeCase(key)] = listOf(column, values);
+    if (values.every((value) => value === values[0])) shared[sqlName(key)] = values[0];
+    else lists[sqlName(key)] = listOf(column, values);
   }
   return { shared, lists };
 }
@@ -48,7 +55,7 @@ export function bulkInsert<Table extends PgTable>(
   const names = [...quoted(shared), ...quoted(lists)];
   const into = `"${getTableName(table)}"`;
   const replace = replaceBy
-    ? `on conflict ("${toSnakeCase(replaceBy)}") do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`
+    ? `on conflict ("${sqlName(replaceBy)}") do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`
     : "";
   const selected = sql.join(
     [...quoted(shared).map((name) => new StringChunk(name)), ...Object.values(lists)],
