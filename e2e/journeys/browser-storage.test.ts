@@ -2,7 +2,7 @@
 import { expect, it } from "vitest";
 import { setUpJourneys } from "../testing/journey";
 import type { Phone } from "../testing/phone";
-import { answer, startWalk } from "../testing/walk-steps";
+import { answer, resumeWalk, startWalk } from "../testing/walk-steps";
 
 const { site, openPhone } = setUpJourneys();
 
@@ -29,6 +29,8 @@ it("keeps taps through kills and reloads, turns a second tab away, and wipes the
   await answer(phone, "Pass");
   await phone.page.reload();
   await phone.see("2/4");
+  await phone.tap("Back");
+  await resumeWalk(phone);
   await phone.goOnline();
 
   const first = phone.page;

@@ -10,5 +10,6 @@ export * from "./records";
 export { SessionProvider, useSession } from "./session";
 export * from "./sync";
 export type { Paged } from "./use-pages";
+export * from "./walk-in-front";
 export * from "./walks";
 export * from "./writing";

@@ -1,12 +1,11 @@
 // A facility's home: what needs attention, the walks to do, and the way to everything else.
 import { router, useIsFocused } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Brand, Chip, Row, Screen, Text } from "@/components";
-import { useAccess, useFacility, useRefresh } from "@/data";
+import { useAccess, useFacility, useInterruptedWalkId, useRefresh } from "@/data";
 import { useWide } from "@/hooks/use-wide";
 import { SyncCapsule } from "@/session/sync-capsule";
-import { useReopeningWalk } from "@/walks/in-front";
 import { FacilityRows } from "./facility-rows";
 import { HomeAlerts } from "./home-alerts";
 import { HomeFigures } from "./home-figures";
@@ -14,11 +13,14 @@ import { HomeWalks } from "./home-walks";
 
 /** Drawn only once it is looked at, so that starting in a walk doesn't wait for it. */
 export function HomeScreen() {
-  const reopening = useReopeningWalk();
   const focused = useIsFocused();
-  const [seen, setSeen] = useState(false);
-  if (!seen && focused && !reopening) setSeen(true);
-  return seen && <Home />;
+  const walkId = useInterruptedWalkId(focused);
+  useEffect(() => void (walkId && router.push(`/walk/${walkId}`)), [walkId]);
+
+  const [stage, setStage] = useState(walkId ? "leaving" : "unseen");
+  if (stage === "leaving" && !focused) setStage("unseen");
+  if (stage === "unseen" && focused) setStage("seen");
+  return stage === "seen" && <Home />;
 }
 
 function Home() {
