@@ -29,8 +29,6 @@ import { FREQUENCY_NAMES } from "@/templates/describe";
 const NO_UNITS_YET =
   "This facility's units haven't downloaded yet. Connect for a moment, then start the walk.";
 
-const DUE_LABELS = { due: "Due", partly_done: "Partly done" };
-
 /** The most frequent come first, and among them the lock check, which opens the day. */
 const rank = ({ frequency, unitScope }: Template) =>
   2 * (frequency ? FREQUENCIES.indexOf(frequency) : FREQUENCIES.length) + (unitScope ? 0 : 1);
@@ -97,7 +95,8 @@ export const StartWalkList = memo(function StartWalkList({ openWalks }: { openWa
           icon={choice.template.unitScope ? "lock-closed-outline" : "clipboard-outline"}
           title={choice.template.name}
           subtitle={describe(choice)}
-          trailing={choice.due && <StatusCapsule label={DUE_LABELS[choice.due]} tone="warning" />}
+          status={choice.due === "partly_done" ? { label: "Partly done", tone: "warning" } : []}
+          trailing={choice.due === "due" && <StatusCapsule label="Due" tone="warning" />}
           onPress={() => start(choice)}
         />
       ))}
