@@ -1,5 +1,6 @@
 // A yes-or-no question that code can await. Alert.alert does nothing on the web.
 import { useEffect, useId, useSyncExternalStore } from "react";
+import { useOpeningFocus } from "@/device/dialog-focus";
 import { Button } from "./button";
 import { Layer } from "./layer";
 import { Panel } from "./panel";
@@ -71,19 +72,23 @@ export function ConfirmHost() {
     };
   }, [id]);
 
-  if (!asked || hosts.at(-1) !== id) return null;
-  const { title, message, details, confirmLabel, cancelLabel = "Cancel", destructive } = asked;
+  return asked && hosts.at(-1) === id ? <Dialog question={asked} /> : null;
+}
+
+function Dialog({ question }: { question: Question }) {
+  const { title, message, details, confirmLabel, cancelLabel = "Cancel", destructive } = question;
+  const wayOut = useOpeningFocus();
   const no = () => answer(false);
   const yes = () => answer(true);
   const buttons = destructive ? (
     <>
-      <Button label={cancelLabel} onPress={no} />
+      <Button ref={wayOut} label={cancelLabel} onPress={no} />
       <Button label={confirmLabel} kind="danger" onPress={yes} />
     </>
   ) : (
     <>
       <Button label={confirmLabel} onPress={yes} />
-      <Button label={cancelLabel} kind="secondary" onPress={no} />
+      <Button ref={wayOut} label={cancelLabel} kind="secondary" onPress={no} />
     </>
   );
   return (

@@ -1,6 +1,7 @@
 // What opens over a screen: a full-window overlay, or a sheet, which is a dialog on a wide window.
 // Each is open for as long as it is rendered.
 import { useUnloadWarning } from "@/device/browser-exits";
+import { useOpeningFocus } from "@/device/dialog-focus";
 import { useWide } from "@/hooks/use-wide";
 import { IconButton } from "./button";
 import { askToDiscard, ConfirmHost } from "./confirm";
@@ -19,6 +20,7 @@ export function Overlay({ children, ...layer }: LayerProps) {
 /** With `unsaved`, every way of closing the sheet asks first. */
 export function Sheet({ unsaved, onClose, ...panel }: PanelProps & { unsaved?: boolean }) {
   const wide = useWide();
+  const wayOut = useOpeningFocus();
   useUnloadWarning(Boolean(unsaved));
 
   async function close() {
@@ -31,7 +33,7 @@ export function Sheet({ unsaved, onClose, ...panel }: PanelProps & { unsaved?: b
         {...panel}
         docked={!wide}
         onClose={close}
-        corner={<IconButton icon="close" label="Close" onPress={close} />}
+        corner={<IconButton ref={wayOut} icon="close" label="Close" onPress={close} />}
       />
     </Overlay>
   );

@@ -2,6 +2,7 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { neverFocused } from "@/device/dialog-focus";
 import { radius, size, space, themedStyles } from "@/theme";
 import { FormScroller } from "./form-scroller";
 import { Column } from "./layout";
@@ -33,7 +34,13 @@ export function Panel(props: PanelProps & { docked?: boolean; corner?: ReactNode
           { paddingTop: top + (docked ? space.sm : space.xl) },
         ]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          ref={neverFocused}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <Column
           gap="md"
           grow={!scroll}

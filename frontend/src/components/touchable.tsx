@@ -1,8 +1,16 @@
 // The base of everything that can be pressed: a role, a thumb-sized target and a pressed look.
-import { Pressable, StyleSheet, type PressableProps, type ViewProps } from "react-native";
+import type { Ref } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type View,
+  type ViewProps,
+} from "react-native";
 import { size } from "@/theme";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
+  ref?: Ref<View>;
   style?: ViewProps["style"];
 }
 
