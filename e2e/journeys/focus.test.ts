@@ -44,5 +44,9 @@ it("gives a dialog's way out, or its field, the focus at once, and then hands it
   await phone.tap("Back");
   await phone.tap("Home", "tab");
   await startWalk(phone, "Keyed");
+  await phone.tap("Walk options");
+  await phone.control("Discard walk").hover();
   expect(await focusedOnOpening(phone, "Type")).toBe("Note");
+  await phone.page.keyboard.type("Gate is slow");
+  expect(await phone.control("Note", "textbox").inputValue()).toBe("Gate is slow");
 });

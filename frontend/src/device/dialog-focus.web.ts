@@ -5,10 +5,12 @@ import { useEffect, useState } from "react";
 const hush = (event: Event) => event.stopPropagation();
 
 function takeFocus(control: HTMLElement | null) {
-  // A modal underneath still traps the focus, and would pull it back on hearing it move.
+  if (!control) return;
+  // A modal underneath still traps the focus, and would pull it back on hearing it move: now, or
+  // later in this commit, when a field with autoFocus takes over.
   window.addEventListener("focus", hush, true);
-  control?.focus();
-  window.removeEventListener("focus", hush, true);
+  queueMicrotask(() => window.removeEventListener("focus", hush, true));
+  control.focus();
 }
 
 export function useOpeningFocus() {
