@@ -41,6 +41,23 @@ describe("signing in", () => {
     expect(phone.session.state).toMatchObject({ offline: false });
   });
 
+  it("stays offline when an earlier request's reply comes late", async () => {
+    const server = new StandIn();
+    const phone = await TestPhone.create(server);
+    let reply!: (value?: unknown) => void;
+    server.intercept = () => new Promise((resolve) => (reply = resolve));
+    phone.session.wake();
+    await idle();
+
+    server.intercept = ({ answer }) => answer();
+    server.set({ offline: true });
+    phone.session.wake();
+    await idle();
+    reply();
+    await idle();
+    expect(phone.session.state).toMatchObject({ offline: true });
+  });
+
   it("asks who is holding the phone at a cold start, unless a walk is under way", async () => {
     const { phone, server, clock, start } = await onSite();
     server.intercept = () => new Promise(() => undefined);

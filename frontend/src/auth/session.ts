@@ -52,6 +52,7 @@ export class Session {
   private custody: Custody | undefined;
   private token: string | null = null;
   private arrival: Arrival | null = null;
+  private latestProbe = 0;
 
   constructor(private readonly services: Services) {}
 
@@ -172,6 +173,7 @@ export class Session {
   }
 
   private async probe(): Promise<void> {
+    const probe = ++this.latestProbe;
     const offline = await this.services
       .connect(null)
       .health()
@@ -179,6 +181,7 @@ export class Session {
         () => false,
         (error) => failedWith(error, "offline", "timeout"),
       );
+    if (probe !== this.latestProbe) return;
     const { state } = this;
     if (state.status !== "signed_out" || state.offline === offline) return;
     this.set({ ...state, offline, error: state.error?.code === "offline" ? null : state.error });
