@@ -1,4 +1,5 @@
 // Taking a port before anything else is touched, so that a port in use changes nothing.
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
 import { createServer, type AddressInfo } from "node:net";
 import { SetupError } from "@walkthrough/backend/platform/setup-error";
@@ -23,8 +24,14 @@ export async function reservePort(host: string, port: number) {
   };
 }
 
-export async function freePort(): Promise<number> {
-  const { port, release } = await reservePort("127.0.0.1", 0);
-  await release();
-  return port;
+/** Below the range that the system hands out, so no other socket is given it in the meantime. */
+export async function freePort(tries = 10): Promise<number> {
+  try {
+    const { port, release } = await reservePort("127.0.0.1", randomInt(11_000, 32_768));
+    await release();
+    return port;
+  } catch (error) {
+    if (tries === 1) throw error;
+    return freePort(tries - 1);
+  }
 }
