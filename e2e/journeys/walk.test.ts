@@ -102,6 +102,9 @@ it("sends the photos that were kept, and not one that was retaken or removed", a
   await takePhotos(phone, 2);
   await phone.tap(/^Photo 3, /);
   await phone.tap("Remove photo");
+  await phone.control("Remove").hover();
+  // The photo's own screen stays in sight under the question.
+  await phone.see(/^Remove photo$/);
   await phone.tap("Remove");
   await finishWalk(phone);
 

@@ -24,6 +24,12 @@
       :has(> [data-list-cell]) {
         reading-flow: source-order;
       }
+      /* The router takes a covered screen's size away, so that its lists lose their place and draw
+         every row, and it leaves a tab that is behind another within the keyboard's reach. */
+      #root [aria-hidden="true"]:has([data-screen]) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

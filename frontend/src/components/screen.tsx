@@ -20,6 +20,9 @@ interface Props {
   testID?: string;
 }
 
+/** public/index.html finds a covered screen by this. */
+const MARK = { dataSet: { screen: "" } };
+
 export function Screen(props: Props) {
   const { header, footer, scroll = true, scrollRef, refresher, children, testID } = props;
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -33,7 +36,7 @@ export function Screen(props: Props) {
         style={styles.fill}
         testID={testID}
       >
-        <View style={[styles.fill, safe]}>
+        <View {...MARK} style={[styles.fill, safe]}>
           {header ? <Pinned style={[styles.column, styles.header]}>{header}</Pinned> : null}
           {scroll ? (
             <FormScroller
