@@ -71,6 +71,7 @@ it("sets recipients, then corrects a walk and emails it until everyone has it", 
   await phone.see("Settings saved");
   await phone.tap("Walks", "tab");
   await phone.tap(/Noon/);
+  await phone.control("Add correction").waitFor();
   await phone.goOffline();
   await phone.tap("Add correction");
   await phone.type("Note", "The gate did stick");
