@@ -1,4 +1,5 @@
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
+import { RefreshControl } from "react-native";
 import { renderApp } from "@/data/testing/render-app";
 import { phone } from "@/testing/phone";
 import { miss, see, tap } from "@/walks/testing/steps";
@@ -8,6 +9,15 @@ it("shows a manager who is shut out, what is due, and every part of the facility
   expect(screen.getByTestId("home-remove-overlock")).toHaveTextContent(/1Paid, still locked out/);
   expect(screen.getByRole("button", { name: /Lock check/ })).toHaveTextContent(/6 doors.*Due/);
   ["Delinquency", "Completed walks", "Templates"].forEach(see);
+});
+
+it("shows that an overlock has come off, when pulled down", async () => {
+  const { server } = await renderApp();
+  for (const unit of server.units) if (unit.status === "overlocked") unit.status = "occupied";
+  const figure = () => screen.getByTestId("home-remove-overlock");
+  expect(figure()).toHaveTextContent(/overlock1/);
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(figure()).toHaveTextContent(/overlock0/);
 });
 
 it("warns when the phone is almost full", async () => {
