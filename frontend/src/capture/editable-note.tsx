@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { askToConfirm, Column, IconButton, Row, StatusCapsule } from "@/components";
 import { useSubmit } from "@/data";
 import { toastRefusal } from "@/forms/toast-refusal";
+import { useLargeText } from "@/hooks/use-large-text";
 import { NoteComposer } from "./note-composer";
 import { useNoteDraft } from "./note-drafts";
 import { NoteList } from "./note-list";
@@ -20,6 +21,7 @@ export function EditableNote({ note, subject, about }: Props) {
   const submit = useSubmit();
   const { draft, dropOnSave } = useNoteDraft(subject, note.id);
   const [editing, setEditing] = useState(false);
+  const large = useLargeText();
 
   async function remove() {
     const question = { title: "Remove this note?", message: note.text, confirmLabel: "Remove" };
@@ -30,8 +32,8 @@ export function EditableNote({ note, subject, about }: Props) {
   }
 
   return (
-    <Row>
-      <Column gap="xs" style={styles.words}>
+    <Row wrap={large}>
+      <Column gap="xs" grow={!large} style={large && styles.ownLine}>
         <NoteList notes={[note]} />
         {draft && <StatusCapsule label="Edit not saved" tone="warning" />}
       </Column>
@@ -50,5 +52,5 @@ export function EditableNote({ note, subject, about }: Props) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1 },
+  ownLine: { width: "100%" },
 });

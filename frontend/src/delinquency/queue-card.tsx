@@ -20,6 +20,7 @@ import {
   Touchable,
 } from "@/components";
 import { useAccess, useFacility, type UnitView } from "@/data";
+import { useLargeText } from "@/hooks/use-large-text";
 import { StatusRow } from "@/lists";
 import { refusalOf, unitStatuses } from "@/units/statuses";
 import { lateness } from "@/units/unit-row";
@@ -47,6 +48,8 @@ export function QueueCard({ unit, lastContact, selected, onOpen, onContact }: Pr
   const contact = lastContact
     ? `Last contact ${recent(lastContact.createdAt)} · ${actionName(lastContact)}`
     : "Not contacted yet";
+  const large = useLargeText();
+  const balance = <Text variant="strong">{formatMoney(unit.balanceDue)}</Text>;
   return (
     <Card testID="delinquency-row" tone={refusal ? "danger" : selected ? "accent" : undefined}>
       <Touchable aria-current={selected} onPress={() => onOpen(unit.id)}>
@@ -55,12 +58,13 @@ export function QueueCard({ unit, lastContact, selected, onOpen, onContact }: Pr
             <Text variant="strong">
               {[unit.number, unit.tenantName].filter(Boolean).join(" · ")}
             </Text>
+            {large && balance}
             <Text variant="control" tone={shutOut ? "danger" : "warning"}>
               {shutOut ?? lateness(unit)}
             </Text>
             {!shutOut && <Text variant="caption">{contact}</Text>}
           </Column>
-          <Text variant="strong">{formatMoney(unit.balanceDue)}</Text>
+          {!large && balance}
           <Icon name="chevron-forward" size={18} />
         </Row>
       </Touchable>
