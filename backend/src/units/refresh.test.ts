@@ -2,7 +2,7 @@
 import { unitSchema } from "@walkthrough/core";
 import { sql } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, describe, expect, it } from "vitest";
-import { MINUTE_MS } from "../platform/clock";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../platform/clock";
 import { rowsOf } from "../platform/database";
 import { createTestApp, type TestApp } from "../testing/test-app";
 import { refreshAtWalkStart } from "./jobs";
@@ -16,6 +16,8 @@ beforeAll(async () => {
       mesa.buildingPattern = "^(RV)-";
     },
   });
+  // To the next 18:00 UTC: a facility's midnight between two refreshes would change its days late.
+  await t.advance(DAY_MS - ((Date.now() + 6 * HOUR_MS) % DAY_MS));
 });
 afterEach(() => restoreFms(t));
 afterAll(() => t.close());
