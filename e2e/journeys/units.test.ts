@@ -2,7 +2,7 @@
 import { formatCount, inNumberOrder, type Page, type Task } from "@walkthrough/core";
 import { expect, it } from "vitest";
 import { eventually, setUpJourneys } from "../testing/journey";
-import type { Phone } from "../testing/phone";
+import { tapOn, type Phone } from "../testing/phone";
 
 const { site, openPhone } = setUpJourneys({ doors: 400 });
 
@@ -15,7 +15,7 @@ async function openUnit(phone: Phone, number: string) {
   await phone.tap("Units", "tab");
   await phone.control("Search unit or tenant", "searchbox").fill(number);
   await phone.see(/^\d{1,2} of 400/);
-  await rows(phone).getByText(number, { exact: true }).click();
+  await tapOn(rows(phone).getByText(number, { exact: true }));
   await phone.control(`Unit ${number}`, "heading").waitFor();
 }
 
@@ -185,7 +185,7 @@ it("gives a task the unit that was found by its tenant's name", async () => {
   await phone.type("Title", "Change the bulb");
   await phone.tap("Choose a unit");
   await phone.control("Search unit or tenant", "searchbox").fill(unit.tenantName!.toUpperCase());
-  await rows(phone).getByText(unit.number, { exact: true }).click();
+  await tapOn(rows(phone).getByText(unit.number, { exact: true }));
   await phone.control(`Unit ${unit.number}`).waitFor();
   await phone.tap("Save task");
   await eventually(() => site.manager.get("/tasks?facilityId=north")).toMatchObject({

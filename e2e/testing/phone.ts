@@ -1,7 +1,7 @@
 // The app in a browser of its own, with the steps that every journey takes.
 import type { DemoLogin } from "@walkthrough/sandbox/demo/accounts";
 import { DEMO_SITES } from "@walkthrough/sandbox/fms/index";
-import type { Browser, BrowserContext, Page } from "playwright-core";
+import type { Browser, BrowserContext, Locator, Page } from "playwright-core";
 
 export interface PhoneOptions {
   /** Leave out to stay on Sign-in. */
@@ -15,6 +15,15 @@ export interface PhoneOptions {
 }
 
 type Role = Parameters<Page["getByRole"]>[0];
+
+/**
+ * Scrolls, lets the target come to rest, then presses. `click` alone presses in the frame of its
+ * scroll, while a list is still measuring the rows that came into view, and they move under it.
+ */
+export async function tapOn(target: Locator) {
+  await target.scrollIntoViewIfNeeded();
+  await target.click();
+}
 
 export class Phone {
   /** Uncaught errors, calls to other hosts, and anything that the content security policy blocked. */
@@ -70,7 +79,7 @@ export class Phone {
 
   see = (text: string | RegExp) => this.text(text).first().waitFor();
 
-  tap = (name: string | RegExp, role?: Role) => this.control(name, role).last().click();
+  tap = (name: string | RegExp, role?: Role) => tapOn(this.control(name, role).last());
 
   type = (label: string, text: string) => this.control(label, "textbox").last().fill(text);
 

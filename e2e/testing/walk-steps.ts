@@ -1,12 +1,12 @@
 // The steps of a walk, as a person takes them.
 import { formatCount } from "@walkthrough/core";
 import type { BrowserContext, Page } from "playwright-core";
-import type { Phone } from "./phone";
+import { tapOn, type Phone } from "./phone";
 
 const SETTLING = '[role="group"][aria-disabled="true"]';
 
 export async function startWalk(phone: Phone, templateName: string): Promise<string> {
-  await phone.page.getByRole("button", { name: templateName }).click();
+  await tapOn(phone.page.getByRole("button", { name: templateName }));
   await phone.page.waitForURL(/\/walk\//);
   return new URL(phone.page.url()).pathname.split("/")[2]!;
 }

@@ -1,7 +1,7 @@
 // The tour's walk: a checklist and a lock check with no signal, then the finished walk.
 import { shutOutReason } from "@walkthrough/core";
 import { say } from "../microphone";
-import type { Phone } from "../phone";
+import { tapOn, type Phone } from "../phone";
 import type { Site } from "../site";
 import * as walk from "../walk-steps";
 import { peeker, type Stop } from "./stop";
@@ -90,7 +90,7 @@ async function wayOut(phone: Phone, stop: Stop) {
   await peeker(phone, stop)("Discard walk", "Keep walking");
   await phone.tap(/Not yet checked/);
   await stop("Units in a walk", /^\d+ of \d+/);
-  await phone.page.getByTestId("units-row").filter({ visible: true }).first().click();
+  await tapOn(phone.page.getByTestId("units-row").filter({ visible: true }).first());
   await stop("Unit in a walk", "Mark checked");
   for (let screen = 0; screen < 3; screen++) await phone.tap("Back");
   await stop("Home, offline in a walk", /^Resume/);

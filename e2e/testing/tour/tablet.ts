@@ -1,5 +1,5 @@
 // The tour on a wide window, where a list shows its detail beside it.
-import type { Phone } from "../phone";
+import { tapOn, type Phone } from "../phone";
 import type { Stop } from "./stop";
 
 export async function tabletLeg(phone: Phone, stop: Stop) {
@@ -11,7 +11,7 @@ export async function tabletLeg(phone: Phone, stop: Stop) {
     ["Walks", /Morning lock check/, "Download PDF"],
   ] as const) {
     await phone.tap(tab, "tab");
-    await phone.control(row).first().click();
+    await tapOn(phone.control(row).first());
     await stop(`${tab}, split`, shows);
   }
   await phone.tap("Home", "tab");
