@@ -36,7 +36,6 @@ export default defineConfig(
     },
     rules: {
       eqeqeq: "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       // tsc checks these, and faster.
       "import/namespace": "off",
       "import/no-named-as-default": "off",

@@ -1,4 +1,5 @@
-// Finds unused files, exports and dependencies. Listed here is only what no import leads to.
+// Finds import cycles, and unused files, exports and dependencies. Listed here is only what no
+// import leads to.
 import type { KnipConfig } from "knip";
 import { dependencies } from "./package.json";
 
@@ -6,6 +7,7 @@ import { dependencies } from "./package.json";
 const library = { includeEntryExports: true };
 
 export default {
+  rules: { cycles: "error" },
   // Programs that come from the system, and that the docs name.
   ignoreBinaries: ["micromamba", "pdftoppm", "prlimit"],
   workspaces: {
