@@ -6,6 +6,12 @@ import { defineConfig } from "vitest/config";
 const LONG = "**/*.long.test.ts";
 /** These start processes that share a database, so they run in `npm run test:postgres`. */
 const NEEDS_POSTGRES = process.env.TEST_DATABASE_URL ? [] : ["**/*.postgres.test.ts"];
+/**
+ * The files of these take turns in one process, because loading the server and compiling PGlite
+ * for each would take as long as their tests. So they can't use `vi.mock`, and their helpers can't
+ * add hooks on import.
+ */
+const SHARE_A_PROCESS = ["core", "backend", "journeys"];
 const MINUTE = 60_000;
 
 const project = (name: string, include: string, testTimeout = MINUTE) => ({
@@ -13,6 +19,7 @@ const project = (name: string, include: string, testTimeout = MINUTE) => ({
   test: {
     name,
     testTimeout,
+    isolate: !SHARE_A_PROCESS.includes(name),
     include: [include],
     exclude: ["**/node_modules/**", ...NEEDS_POSTGRES, ...(name === "long" ? [] : [LONG])],
   },

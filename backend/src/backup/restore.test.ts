@@ -8,16 +8,14 @@ import { afterAll, expect, it, vi } from "vitest";
 import { rowsOf } from "../platform/database";
 import { diskFiles } from "../platform/disk-files";
 import { createLog } from "../platform/log";
+import * as packageFiles from "../platform/package-files";
 import { users } from "../platform/tables";
 import { testDatabase } from "../testing/test-database";
 import { backUp } from "./backup";
 import { inspectBackup, restore } from "./restore";
 
-const installed = vi.hoisted(() => ({ MIGRATIONS_DIR: "" }));
-vi.mock("../platform/package-files", () => installed);
-
 const folder = await mkdtemp(join(tmpdir(), "walkthrough-test-"));
-const [TODAY, NEXT] = [join(import.meta.dirname, "../../migrations"), join(folder, "next")];
+const [TODAY, NEXT] = [packageFiles.MIGRATIONS_DIR, join(folder, "next")];
 
 await cp(TODAY, NEXT, { recursive: true });
 const journal = JSON.parse(await readFile(join(NEXT, "meta/_journal.json"), "utf8"));
@@ -32,7 +30,6 @@ const steps = [
 ];
 await writeFile(join(NEXT, "next.sql"), steps.join("--> statement-breakpoint"));
 
-installed.MIGRATIONS_DIR = TODAY;
 const { db, close } = await testDatabase(createLog("silent"));
 afterAll(() => close().then(() => rm(folder, { recursive: true })));
 
@@ -42,7 +39,7 @@ const [OLD, NEW] = [join(folder, "old.tgz"), join(folder, "new.tgz")];
 const people = () => rowsOf(db, sql`select * from users`);
 
 async function install(migrationsFolder: string) {
-  installed.MIGRATIONS_DIR = migrationsFolder;
+  vi.spyOn(packageFiles, "MIGRATIONS_DIR", "get").mockReturnValue(migrationsFolder);
   await migrate(db as never, { migrationsFolder });
 }
 
