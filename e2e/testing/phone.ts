@@ -21,7 +21,7 @@ type Role = Parameters<Page["getByRole"]>[0];
  * scroll, while a list is still measuring the rows that came into view, and they move under it.
  */
 export async function tapOn(target: Locator) {
-  await target.scrollIntoViewIfNeeded();
+  await target.hover();
   await target.click();
 }
 
