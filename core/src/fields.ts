@@ -32,8 +32,10 @@ export const reference = z
   .max(200)
   .refine((text) => storable(text) === text, "This id has characters that are not allowed");
 
+/** Turned to UTC, because ISO 8601 allows offsets that PostgreSQL refuses. */
 export const instant = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, abort: true })
+  .overwrite((text) => (text.endsWith("Z") ? text : new Date(text).toISOString()))
   .refine((text) => text >= "1000" && text < "9999", "The year must be from 1000 to 9998");
 
 /** A calendar day, `YYYY-MM-DD`. It belongs to no time zone and is never shifted by one. */

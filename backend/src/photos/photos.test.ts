@@ -35,6 +35,16 @@ test("the same bytes get the same answer, and other bytes can't replace them", a
   expect([bytes, headers["content-type"]]).toEqual([await jpeg(), "image/jpeg"]);
 });
 
+test("a time with any offset is kept in UTC, and one that is no time is refused", async () => {
+  const walkId = await begin();
+  await uploadPhoto(w.walker, { walkId, takenAt: "2027-01-06T20:30:00+20:00" });
+  expect((await w.detail(walkId)).photos).toMatchObject([{ takenAt: "2027-01-06T00:30:00.000Z" }]);
+  for (const takenAt of ["1000-01-01T00:00:00+23:59", "9999-12-31T23:00:00-05:00", "noon"]) {
+    const { body } = await uploadPhoto(w.walker, { walkId, takenAt });
+    expect(body.errors).toMatchObject([{ field: "takenAt" }]);
+  }
+});
+
 test("a walk is synced once each listed photo has arrived or is lost", async () => {
   const [walkId, uuid, lost] = [await begin(), randomUUID(), randomUUID()];
   await apply(w.walker, [finish(walkId, uuid, lost)]);

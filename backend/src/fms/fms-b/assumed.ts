@@ -1,4 +1,5 @@
 // What no public material confirms about fmsB. With access to a live system, correct it here.
+import { instant } from "@walkthrough/core";
 import { z } from "zod";
 import { markedId, withMarker, withoutMarker } from "../marker";
 import type { FmsTask, TaskFields } from "../port";
@@ -47,7 +48,7 @@ export const taskRow = z
     due_date: day.catch(null),
     priority: z.enum(["low", "normal", "high"]).catch("normal"),
     unit_id: ifReadable(ref),
-    completed_at: z.iso.datetime({ offset: true }).nullish(),
+    completed_at: instant.nullish(),
   })
   .transform((task): FmsTask => ({
     ref: task.id,

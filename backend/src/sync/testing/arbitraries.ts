@@ -41,7 +41,11 @@ function allowedBy(schema: any, ids: string[]): fc.Arbitrary<unknown> {
     max: new Date("9998-12-31"),
     noInvalidDate: true,
   });
-  if (schema.format === "date-time") return moments.map((date) => date.toISOString());
+  if (schema.format === "date-time") {
+    return fc
+      .tuple(moments, fc.constantFrom("Z", "-07:00", "+23:59"))
+      .map(([date, offset]) => date.toISOString().replace("Z", offset));
+  }
   if (schema.format === "date") return moments.map((date) => date.toISOString().slice(0, 10));
   return fc.oneof(fc.constantFrom(...ids), fc.uuid(), fc.string({ unit: "binary" }));
 }
