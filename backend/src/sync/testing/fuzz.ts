@@ -6,7 +6,7 @@ import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import type { RouteInfo } from "../../platform/server";
 import { fieldsOf, junk, wrapping } from "./arbitraries";
-import { command, send } from "./commands";
+import { command } from "./commands";
 import { call, makeScene, nameOf, samplesFor, type Sample, type Scene } from "./samples";
 import { setUpWorld } from "./world";
 
@@ -126,8 +126,12 @@ export function fuzzEveryRoute(runs: { numRuns: number; seed?: number }) {
             typeof data.id === "string" ? data.id.replace(/\p{Surrogate}/gu, "") : sample.id;
           expectProperAnswer(await call(senderOf(sample), { ...sample, id, data }), sample);
           if (!sample.type) return;
-          const [result] = await send(w.manager, [command(sample.type, data as never)]);
-          expect(result?.status, sample.type).not.toBe("retry");
+          // A key such as __proto__ has the whole request refused, with no verdicts.
+          const commands = [command(sample.type, data as never)];
+          const reply = await w.manager.post("/sync", { commands });
+          expectProperAnswer(reply, sample);
+          if (reply.status === 400) expect(reply.body.code).toBe("malformed");
+          else expect(reply.body.results[0].status, sample.type).not.toBe("retry");
         });
       }
     },
