@@ -142,9 +142,6 @@ export const isCommandType = (type: unknown): type is CommandType =>
 
 export const envelopeSchema = z.object({ id: uuid, type: z.enum(COMMAND_TYPES), at: instant });
 
-/** A phone's times are in this form already, and converting one costs as much as checking it. */
-const inUtc = (at: string) => (/\.\d{3}Z$/.test(at) ? at : new Date(at).toISOString());
-
 /** An error inside `data` names its field without that prefix: `title`, not `data.title`. */
 export function checkCommand(input: unknown, checkPart = check): Checked<Command> {
   const envelope = checkPart(envelopeSchema, input);
@@ -152,8 +149,7 @@ export function checkCommand(input: unknown, checkPart = check): Checked<Command
   const { id, type, at } = envelope.value;
   const data = checkPart(COMMAND_DATA[type], (input as { data?: unknown }).data ?? {});
   if (!data.ok) return data;
-  const command = { id, type, at: inUtc(at), data: data.value };
-  return { ok: true, value: command as Command };
+  return { ok: true, value: { id, type, at, data: data.value } as Command };
 }
 
 export function actionFor({ type, data }: Command): Action {

@@ -32,10 +32,13 @@ export const reference = z
   .max(200)
   .refine((text) => storable(text) === text, "This id has characters that are not allowed");
 
+/** A phone's times are in this form already, and converting one costs as much as checking it. */
+const inUtc = (at: string) => (/\.\d{3}Z$/.test(at) ? at : new Date(at).toISOString());
+
 /** Turned to UTC, because ISO 8601 allows offsets that PostgreSQL refuses. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((text) => (text.endsWith("Z") ? text : new Date(text).toISOString()))
+  .overwrite(inUtc)
   .refine((text) => text >= "1000" && text < "9999", "The year must be from 1000 to 9998");
 
 /** A calendar day, `YYYY-MM-DD`. It belongs to no time zone and is never shifted by one. */
