@@ -5,7 +5,7 @@ import { formatCount } from "./format";
 import { LIMITS } from "./limits";
 import { fieldErrorSchema } from "./problems";
 
-const OPENERS = ["walk.start", "task.create"];
+const OPENERS: unknown[] = ["walk.start", "task.create"];
 const KEY_FIELDS = ["walkId", "taskId", "unitId", "facilityId"];
 
 /** Loose on purpose: an invalid command still holds back the ones that depend on it. */
@@ -17,7 +17,7 @@ interface Orderable {
 
 /** Commands with one key are applied in order: the walk, else the task, else the unit. */
 export function orderingKey({ id, type, data }: Orderable): string {
-  const fields = (OPENERS.includes(String(type)) ? {} : Object(data)) as Record<string, unknown>;
+  const fields = (OPENERS.includes(type) ? {} : Object(data)) as Record<string, unknown>;
   const key = KEY_FIELDS.map((name) => fields[name]).find((value) => typeof value === "string");
   return (key ?? id).toLowerCase();
 }
@@ -32,7 +32,7 @@ export type CommandResult = z.infer<typeof commandResultSchema>;
 
 /** Whether later commands with the same key must wait. One refused answer holds up nothing. */
 export const holdsBack = ({ type }: Orderable, status: CommandResult["status"]): boolean =>
-  status === "retry" || (status === "rejected" && OPENERS.includes(String(type)));
+  status === "retry" || (status === "rejected" && OPENERS.includes(type));
 
 /** Only the ids are checked here, so that one bad command doesn't sink its batch. */
 export const syncRequestSchema = z.object({

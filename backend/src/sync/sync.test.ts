@@ -57,6 +57,12 @@ test("a refused start holds back its own walk only, and a refused answer holds b
   ]);
 });
 
+test("a command whose type is no text is refused, and the rest of its batch goes through", async () => {
+  const walkId = await beginWalk(w.walker, w.template);
+  const bad = { ...answer(walkId), type: { toString: {} } };
+  expect(await statuses([bad, answer(walkId)])).toEqual(["rejected", "applied"]);
+});
+
 test("a command from a newer app waits, with what follows it in its walk", async () => {
   const walkId = await beginWalk(w.walker, w.template);
   const unknown = { ...answer(walkId), type: "walk.sign" };

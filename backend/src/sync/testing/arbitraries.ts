@@ -20,7 +20,7 @@ const AWKWARD = [
   ],
   ...["0000-01-01", "2027-02-30", "1900-01-01", "2999-12-31", "1000-01-01T00:00:00+23:59"],
   ...["9998-12-31T23:59:59.999999999-23:59", writeCursor(1e300), writeCursor(["x", "y"])],
-  ...[0, -1, 1.5, 2 ** 31, 2 ** 53, null, true, [], {}, [null], [[]]],
+  ...[0, -1, 1.5, 2 ** 31, 2 ** 53, null, true, [], {}, [null], [[]], { toString: {} }],
 ];
 
 export const junk = fc.oneof(fc.constantFrom<unknown>(...AWKWARD), fc.jsonValue({ maxDepth: 2 }));
