@@ -94,8 +94,10 @@ it("marks only the overlocked row after scrolling, and acts on the unit that it 
   const marked = new Set<string>();
   await phone.page.mouse.move(400, 500);
   for (const distance of [...Array(30).fill(1200), ...Array(30).fill(-1200)]) {
-    const texts = await rows(phone).filter({ hasText: "Waiting for FMS" }).allInnerTexts();
-    for (const text of texts) marked.add(/^\w.*$/m.exec(text)![0]);
+    // Not a filtered locator, which finds a row and reads it in two steps: it may be reused between.
+    for (const text of await rows(phone).allInnerTexts()) {
+      if (/Waiting for FMS/i.test(text)) marked.add(/^\w.*$/m.exec(text)![0]);
+    }
     await phone.page.mouse.wheel(0, distance);
     await phone.page.evaluate("new Promise(requestAnimationFrame)");
   }
@@ -116,7 +118,7 @@ it("marks only the overlocked row after scrolling, and acts on the unit that it 
   };
   await eventually(scrollOn).toBe(true);
   await offer.evaluate((button) => button.scrollIntoView({ block: "center" }));
-  await offer.click();
+  await tapOn(offer);
   const asked = /^Overlock (.+)\?$/.exec(await phone.text(/^Overlock .+\?$/).innerText())![1]!;
   const other = (await unitsNow()).find(({ status }) => status === "occupied")!.number;
   const top = async () => (await phone.text(new RegExp(`^${asked} · `)).boundingBox())!.y;
