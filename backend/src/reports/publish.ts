@@ -52,6 +52,8 @@ async function make(platform: Platform, draft: ReportRow, actor: Actor) {
   const { id, walkId, facilityId, revision } = draft;
   const facility = facilities.get(facilityId);
   if (!facility) throw new Error(`The facility "${facilityId}" is no longer configured.`);
+  // Read afresh, since a change made after the caller's read, and before this, is in the PDF.
+  const before = await findReport(db, id);
   const walk = await loadFinishedWalk(db, walkId);
   const input = {
     facility,
@@ -74,7 +76,7 @@ async function make(platform: Platform, draft: ReportRow, actor: Actor) {
     await recordEvents(tx, clock.now(), [
       reportEvent("report.render", actor, draft, `revision ${revision}`),
     ]);
-    if (current?.edits !== draft.edits) await revise(platform, tx, walkId);
+    if (current?.edits !== before?.edits) await revise(platform, tx, walkId);
     await touchWalk(tx, walkId);
     return { ...draft, ...made };
   });

@@ -2,11 +2,14 @@
 import { randomUUID } from "node:crypto";
 import { NO_RECIPIENTS } from "@walkthrough/core";
 import { beforeEach, expect, it } from "vitest";
+import { SERVER_ACTOR } from "../audit/events";
 import { UNCONFIRMED } from "../platform/mail";
 import { apply, command, outcome, uploadPhoto } from "../sync/testing/commands";
 import { setUpWorld } from "../sync/testing/world";
 import { settleAfterRestore } from "./after-restore";
 import { sendRequest } from "./queue";
+import { publish } from "./publish";
+import { latestRevision } from "./read";
 import { sendOwed } from "./send";
 import { ANA, BEN, officeOf } from "./testing/office";
 import { readPdf } from "./testing/read-pdf";
@@ -155,6 +158,16 @@ it("waits for the last photo", async () => {
   const [mail] = await mailAfter();
   expect(await (await readPdf(mail!.attachments[0]!.content)).images()).toHaveLength(2);
   expect(await mailAfter(180)).toEqual([]);
+});
+
+it("makes one revision when the last photo lands just as the job begins", async () => {
+  const uuid = randomUUID();
+  const { walkId } = await finishWalk([{ id: uuid }]);
+  const readEarly = await latestRevision(world.t.platform.db, walkId);
+  await uploadPhoto(world.walker, { walkId, uuid });
+  await publish(world.t.platform, readEarly!, SERVER_ACTOR);
+  expect(await mailAfter()).toHaveLength(1);
+  expect(await reportOf(walkId)).toMatchObject({ revision: 1 });
 });
 
 it("goes after two hours with the missing photo named, and a late photo only revises it", async () => {
